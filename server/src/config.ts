@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { emailSchema } from './field-schemas.ts';
+
+const MIN_SECRET_LENGTH = 32;
+
+const commaSeparatedSchema = z
+  .string()
+  .default('')
+  .transform((value) =>
+    value
+      .split(',')
+      .map((item) => item.trim())
+      .filter((item) => item !== ''),
+  );
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  AUTH_SECRET: z.string().min(MIN_SECRET_LENGTH),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  STORAGE_DIRECTORY: z.string().min(1),
+  HOST: z.string().min(1),
+  PORT: z.coerce.number().int().min(0).max(65_535),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  TRUSTED_PROXIES: commaSeparatedSchema,
+  CORS_ORIGINS: commaSeparatedSchema.pipe(z.array(z.url())),
+  SUPPORT_EMAILS: commaSeparatedSchema.pipe(z.array(emailSchema)),
+  ICE_SERVER_URLS: commaSeparatedSchema.pipe(z.array(z.string().regex(/^(stun|turn)s?:/))),
+  TURN_SECRET: z.string().min(1).optional(),
+  IOS_APP_ID: z.string().min(1).optional(),
+  ANDROID_PACKAGE_NAME: z.string().min(1).optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedSchema.pipe(
+    z.array(z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/)),
+  ),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+/** Throws an error that names each invalid environment variable. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) {
+    throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

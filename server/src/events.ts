@@ -1,0 +1,13 @@
+import type { EventEmitter } from 'node:events';
+
+import type { RecordByEntity } from './modules/sync/schemas/records.ts';
+
+/** In-process events. Services emit them after commit, and the realtime plugin forwards them to sockets. */
+export type DomainEvents = EventEmitter<{
+  scopeChanged: [{ scopeId: string; lastChangeSeq: number }];
+  /** The scopes or invitations that `/sync/scopes` lists for the user have changed. */
+  scopeListChanged: [{ userId: string }];
+  messageCreated: [RecordByEntity['message']];
+  membershipEnded: [{ propertyId: string; userId: string }];
+  sessionEnded: [{ sessionId: string }];
+}>;

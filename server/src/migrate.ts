@@ -1,0 +1,10 @@
+import { parseConfig } from './config.ts';
+import { createDatabase } from './database/connection.ts';
+import { migrateDatabase } from './database/migrations.ts';
+
+const database = createDatabase(parseConfig(process.env).DATABASE_URL);
+try {
+  await migrateDatabase(database);
+} finally {
+  await database.$client.end();
+}

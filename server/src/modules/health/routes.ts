@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { ApiError, errorResponseSchema } from '../../errors.ts';
+
+export const healthRoutes: FastifyPluginAsyncZod = async (app) => {
+  app.get(
+    '/health',
+    {
+      schema: {
+        operationId: 'getHealth',
+        security: [],
+        response: { 200: z.object({ status: z.literal('ok') }), default: errorResponseSchema },
+      },
+    },
+    async () => {
+      try {
+        await app.context.database.execute(sql`select 1`);
+      } catch (error) {
+        throw new ApiError('database_unavailable', 'The database at DATABASE_URL is unreachable', {
+          cause: error,
+        });
+      }
+      return { status: 'ok' as const };
+    },
+  );
+};
