@@ -1,0 +1,33 @@
+import type { Entity } from '@/server/src/rules/enums';
+import { getLabelSortKey } from '@/server/src/rules/sorting';
+import { foldText } from '@/server/src/rules/text';
+import type { FieldValues } from '@/src/domain/field-values';
+
+const SEARCH_FIELDS_BY_ENTITY: Partial<Record<Entity, string[]>> = {
+  measure: ['title', 'measureNumber', 'floor', 'room'],
+  document: ['title', 'certificateNo'],
+  component: ['name', 'kind', 'manufacturer', 'location'],
+  door: ['label', 'floor', 'room', 'cylinderNo', 'fireRating'],
+  ticket: ['title', 'description'],
+};
+
+const SORT_FIELD_BY_ENTITY: Partial<Record<Entity, string>> = {
+  document: 'title',
+  component: 'name',
+  zone: 'name',
+  door: 'label',
+  keyGroup: 'name',
+};
+
+/** SQLite can neither ignore accents nor sort numbers inside text, so both keys are stored with the row. */
+export function getDerivedColumns(
+  entity: Entity,
+  record: FieldValues,
+): { searchText?: string; sortKey?: string } {
+  const searchFields = SEARCH_FIELDS_BY_ENTITY[entity];
+  const sortField = SORT_FIELD_BY_ENTITY[entity];
+  return {
+    searchText: searchFields && foldText(searchFields.map((field) => record[field]).join(' ')),
+    sortKey: sortField && getLabelSortKey(String(record[sortField])),
+  };
+}

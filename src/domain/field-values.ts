@@ -1,0 +1,6 @@
+export type FieldValues = Record<string, unknown>;
+
+/** Compares JSON values structurally. */
+export function isSameValue(firstValue: unknown, secondValue: unknown): boolean {
+  return JSON.stringify(firstValue) === JSON.stringify(secondValue);
+}

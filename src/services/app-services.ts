@@ -1,0 +1,4 @@
+import type { SyncServices } from './sync-services';
+
+/** The device capabilities that an entry point passes to `registerApp`. */
+export type AppServices = SyncServices;

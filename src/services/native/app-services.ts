@@ -1,0 +1,6 @@
+import type { AppServices } from '../app-services';
+import { createNativeSyncServices } from './sync-services';
+
+export function createNativeServices(apiUrl: string): AppServices {
+  return { ...createNativeSyncServices(apiUrl) };
+}
