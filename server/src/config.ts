@@ -46,3 +46,13 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
   }
   return result.data;
 }
+
+/** For process entry points: prints the invalid variables, without a stack trace, and exits with code 1. */
+export function loadConfig(): Config {
+  try {
+    return parseConfig(process.env);
+  } catch (error) {
+    console.error(error instanceof Error ? error.message : error);
+    process.exit(1);
+  }
+}

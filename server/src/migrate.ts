@@ -1,8 +1,8 @@
-import { parseConfig } from './config.ts';
+import { loadConfig } from './config.ts';
 import { createDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrations.ts';
 
-const database = createDatabase(parseConfig(process.env).DATABASE_URL);
+const database = createDatabase(loadConfig().DATABASE_URL);
 try {
   await migrateDatabase(database);
 } finally {
