@@ -56,6 +56,12 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"payload" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "components" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"scope_id" uuid NOT NULL,

@@ -8,12 +8,14 @@ import Fastify, { type FastifyInstance } from 'fastify';
 
 import type { AppDependencies } from './context.ts';
 import type { DomainEvents } from './events.ts';
+import { buildLoggerOptions } from './logging.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { callRoutes } from './modules/calls/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { importRoutes } from './modules/imports/routes.ts';
 import { invitationRoutes } from './modules/invitations/routes.ts';
+import { associationRoutes } from './modules/passkeys/association-routes.ts';
 import { passkeyRoutes } from './modules/passkeys/routes.ts';
 import { reportRoutes } from './modules/reports/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
@@ -27,7 +29,7 @@ import { realtimePlugin } from './plugins/realtime.ts';
 /** Closing the returned app also closes the database pool. */
 export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
   const { config, database } = dependencies;
-  const app = Fastify({ logger: { level: config.LOG_LEVEL }, trustProxy: config.TRUSTED_PROXIES });
+  const app = Fastify({ logger: buildLoggerOptions(config), trustProxy: config.TRUSTED_PROXIES });
   const events: DomainEvents = new EventEmitter();
   app.decorate('context', { ...dependencies, events, logger: app.log });
 
@@ -52,6 +54,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   await app.register(authRoutes);
   await app.register(userRoutes);
   await app.register(passkeyRoutes);
+  await app.register(associationRoutes);
   await app.register(syncRoutes);
   await app.register(invitationRoutes);
   await app.register(fileRoutes);

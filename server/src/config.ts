@@ -14,18 +14,25 @@ const commaSeparatedSchema = z
       .filter((item) => item !== ''),
   );
 
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+const addressRangeSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'Expected an IP address or a CIDR range',
+);
+
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   AUTH_SECRET: z.string().min(MIN_SECRET_LENGTH),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+  PUBLIC_URL: httpUrlSchema,
   STORAGE_DIRECTORY: z.string().min(1),
   HOST: z.string().min(1),
   PORT: z.coerce.number().int().min(0).max(65_535),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-  TRUSTED_PROXIES: commaSeparatedSchema,
-  CORS_ORIGINS: commaSeparatedSchema.pipe(z.array(z.url())),
+  TRUSTED_PROXIES: commaSeparatedSchema.pipe(z.array(addressRangeSchema)),
+  CORS_ORIGINS: commaSeparatedSchema.pipe(z.array(httpUrlSchema.transform((url) => new URL(url).origin))),
   SUPPORT_EMAILS: commaSeparatedSchema.pipe(z.array(emailSchema)),
   ICE_SERVER_URLS: commaSeparatedSchema.pipe(z.array(z.string().regex(/^(stun|turn)s?:/))),
   TURN_SECRET: z.string().min(1).optional(),
@@ -38,11 +45,15 @@ const configSchema = z.object({
 
 export type Config = z.infer<typeof configSchema>;
 
-/** Throws an error that names each invalid environment variable. */
+/** Throws an error that names each invalid environment variable. An empty variable counts as unset. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const result = configSchema.safeParse(environment);
+  const definedEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(definedEntries), {
+    error: (issue) => (issue.input === undefined ? 'Not set' : undefined),
+  });
   if (!result.success) {
-    throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+    const lines = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
+    throw new Error(['Invalid configuration (see .env.example):', ...lines].join('\n'));
   }
   return result.data;
 }

@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 
 import { authenticateToken, type Session } from '../modules/auth/authenticate.ts';
@@ -9,13 +10,16 @@ declare module 'fastify' {
   }
 }
 
+export function isPublicRoute(request: FastifyRequest): boolean {
+  return request.routeOptions.schema?.security?.length === 0;
+}
+
 /** Requires a session token on every route whose schema does not declare `security: []`. */
 export const authenticationPlugin = fastifyPlugin(async (app) => {
   app.decorateRequest('session');
 
   app.addHook('onRequest', async (request) => {
-    const isPublicRoute = request.routeOptions.schema?.security?.length === 0;
-    if (isPublicRoute || request.is404) {
+    if (isPublicRoute(request) || request.is404) {
       return;
     }
     const sessionToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';

@@ -29,3 +29,16 @@ export async function authenticateToken(
   }
   return session;
 }
+
+/** Returns the current state of the session's user. A socket outlives the token of its handshake. */
+export async function requireSessionUser({ database }: AppContext, sessionId: string): Promise<User> {
+  const [session] = await database
+    .select({ user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sessionId));
+  if (!session) {
+    throw new ApiError('unauthenticated', `Session ${sessionId} has ended`);
+  }
+  return session.user;
+}

@@ -12,10 +12,14 @@ import { endSession, refreshSession } from './sessions.ts';
 import { requestSignInCode, verifySignInCode } from './sign-in-codes.ts';
 import { errorResponseSchema } from '../../errors.ts';
 
+/** Per IP address, which a whole site crew may share. */
+const MAX_CODE_REQUESTS_PER_MINUTE = 200;
+
 export const authRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/auth/code/request',
     {
+      config: { rateLimit: { max: MAX_CODE_REQUESTS_PER_MINUTE } },
       schema: {
         operationId: 'requestSignInCode',
         security: [],

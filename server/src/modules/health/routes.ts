@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { ApiError, errorResponseSchema } from '../../errors.ts';
+import { errorResponseSchema } from '../../errors.ts';
 
 export const healthRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
@@ -15,13 +15,7 @@ export const healthRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     async () => {
-      try {
-        await app.context.database.execute(sql`select 1`);
-      } catch (error) {
-        throw new ApiError('database_unavailable', 'The database at DATABASE_URL is unreachable', {
-          cause: error,
-        });
-      }
+      await app.context.database.execute(sql`select 1`);
       return { status: 'ok' as const };
     },
   );
