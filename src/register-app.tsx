@@ -1,17 +1,22 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 
 import { ServicesProvider } from './components/ServicesProvider';
 import type { AppServices } from './services/app-services';
 
-export function registerApp(services: AppServices): void {
+/**
+ * React Native requires the root component to be registered synchronously, so an entry point
+ * that loads its services asynchronously passes the promise. Rendering suspends until it resolves.
+ */
+export function registerApp(services: AppServices | Promise<AppServices>): void {
   const routeContext = require.context('../app');
+  const servicesPromise = Promise.resolve(services);
 
   function App(): ReactElement {
     return (
-      <ServicesProvider services={services}>
+      <ServicesProvider services={use(servicesPromise)}>
         <ExpoRoot context={routeContext} />
       </ServicesProvider>
     );

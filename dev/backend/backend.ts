@@ -1,9 +1,8 @@
+import { TEST_LOGINS } from '../test-logins';
 import { runServerMigrations, startApiServer } from './api-server';
 import { createDatabaseIfMissing } from './database';
 import { assertServerPackagesInstalled } from './environment';
 import { startMailInbox, type MailInboxOptions } from './mail-inbox';
-
-export const SUPPORT_EMAIL = 'support@emberproof.test';
 
 type BackendOptions = MailInboxOptions & {
   apiPort: number;
@@ -37,7 +36,7 @@ function buildServerEnvironment(options: BackendOptions): NodeJS.ProcessEnv {
     HOST: '127.0.0.1',
     PORT: String(options.apiPort),
     LOG_LEVEL: 'error',
-    SUPPORT_EMAILS: SUPPORT_EMAIL,
+    SUPPORT_EMAILS: TEST_LOGINS.support.email,
     ...options.settings,
   };
 }
