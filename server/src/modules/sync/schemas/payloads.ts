@@ -19,6 +19,9 @@ import { MAX_CHECKLIST_ITEM_COUNT, MAX_INTERVAL_COUNT, MAX_UPLOAD_BYTES } from '
 
 const referenceSchema = idSchema.nullable();
 
+/** Normalized to milliseconds, so that a push result equals the record that a pull returns. */
+const deviceTimestampSchema = timestampSchema.overwrite((value) => new Date(value).toJSON());
+
 export const propertyPayloadSchema = z
   .object({ name: nameSchema, addressLine: lineSchema, notes: longTextSchema })
   .meta({ id: 'PropertyPayload' });
@@ -38,7 +41,7 @@ export const measurePayloadSchema = z
     doorId: referenceSchema,
     componentId: referenceSchema,
     certificateId: referenceSchema,
-    recordedAt: timestampSchema,
+    recordedAt: deviceTimestampSchema,
   })
   .meta({ id: 'MeasurePayload' });
 
@@ -48,7 +51,7 @@ export const photoPayloadSchema = z
     parentId: idSchema,
     width: z.int32().min(1),
     height: z.int32().min(1),
-    capturedAt: timestampSchema,
+    capturedAt: deviceTimestampSchema,
   })
   .meta({ id: 'PhotoPayload' });
 
@@ -124,7 +127,7 @@ export const inspectionPayloadSchema = z
     targetType: z.enum(enums.TARGET_TYPES),
     targetId: referenceSchema,
     dueOn: calendarDateSchema.nullable(),
-    doneAt: timestampSchema,
+    doneAt: deviceTimestampSchema,
     result: z.enum(enums.INSPECTION_RESULTS),
     note: longTextSchema,
     checklist: z.array(z.object({ label: nameSchema, passed: z.boolean() })).max(MAX_CHECKLIST_ITEM_COUNT),
@@ -148,3 +151,24 @@ export const ticketPayloadSchema = z
 export const messagePayloadSchema = z
   .object({ ticketId: idSchema, body: longTextSchema, photoId: referenceSchema })
   .meta({ id: 'MessagePayload' });
+
+const schemasByEntity = {
+  property: propertyPayloadSchema,
+  membership: membershipPayloadSchema,
+  measure: measurePayloadSchema,
+  photo: photoPayloadSchema,
+  document: documentPayloadSchema,
+  component: componentPayloadSchema,
+  zone: zonePayloadSchema,
+  door: doorPayloadSchema,
+  keyGroup: keyGroupPayloadSchema,
+  keyGroupAccess: keyGroupAccessPayloadSchema,
+  reminder: reminderPayloadSchema,
+  inspection: inspectionPayloadSchema,
+  ticket: ticketPayloadSchema,
+  message: messagePayloadSchema,
+};
+
+export type PayloadByEntity = { [E in enums.WritableEntity]: z.infer<(typeof schemasByEntity)[E]> };
+
+export const payloadSchemas: { [E in enums.WritableEntity]: z.ZodType<PayloadByEntity[E]> } = schemasByEntity;

@@ -92,3 +92,5 @@ export const pushResponseSchema = z
 export type PushEntry = z.infer<typeof pushEntrySchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushResult = z.infer<typeof pushResultSchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
+export type ScopesResponse = z.infer<typeof scopesResponseSchema>;

@@ -1,0 +1,16 @@
+import { getAnchorDay } from '../../../../rules/recurrence.ts';
+import { resolveAssigneeId } from '../assignee.ts';
+import type { EntityRules } from '../entity-rules.ts';
+
+export const reminderRules: EntityRules<'reminder'> = {
+  getDefaults: () => ({ targetType: 'none', targetId: null, assigneeId: null, active: true, checklist: [] }),
+  buildRow: (fields) => ({ ...fields, anchorDay: getAnchorDay(fields.nextDue) }),
+
+  deriveRow: ({ row, previousRow }, { state }) => ({
+    ...row,
+    anchorDay: row.nextDue === previousRow?.nextDue ? row.anchorDay : getAnchorDay(row.nextDue),
+    assigneeId: resolveAssigneeId(state, row.assigneeId),
+    targetType: row.targetId === null ? 'none' : row.targetType,
+    targetId: row.targetType === 'none' ? null : row.targetId,
+  }),
+};
