@@ -68,6 +68,7 @@ async function listInvitations({ database }: AppContext, user: User): Promise<Sc
 export async function listScopes(context: AppContext, user: User): Promise<ScopesResponse> {
   return {
     epoch: await getEpoch(context.database),
+    serverTime: context.clock.now().toISOString(),
     scopes: [...(await listPropertyScopes(context, user)), ...(await listSupportScopes(context, user))],
     invitations: await listInvitations(context, user),
   };

@@ -69,7 +69,8 @@ function emitEvents(events: DomainEvents, state: ScopeState, affectedUserIds: st
     events.emit('scopeListChanged', { userId });
   }
   if (ENTITIES.some((entity) => state.listChangedRows(entity).length > 0)) {
-    events.emit('scopeChanged', { scopeId: state.scope.id, lastChangeSeq: state.scope.lastChangeSeq });
+    const { id: scopeId, kind, lastChangeSeq } = state.scope;
+    events.emit('scopeChanged', { scopeId, kind, lastChangeSeq });
   }
 }
 

@@ -20,6 +20,7 @@ const invitationSchema = z
 export const scopesResponseSchema = z
   .object({
     epoch: z.string(),
+    serverTime: timestampSchema,
     scopes: z.array(z.object({ id: idSchema, kind: z.enum(SCOPE_KINDS), lastChangeSeq: z.int() })),
     invitations: z.array(invitationSchema),
   })
