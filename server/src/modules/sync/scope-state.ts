@@ -32,10 +32,22 @@ export class ScopeState {
     this.now = now;
   }
 
-  addLoadedRows<E extends Entity>(entity: E, rows: Row<E>[]): void {
+  /** Returns `rows` with pending changes applied. */
+  addLoadedRows<E extends Entity>(entity: E, rows: Row<E>[]): Row<E>[] {
     const rowMap = getRowMap<E>(this.#rows, entity);
-    for (const row of rows) {
-      rowMap.set(row.id, rowMap.get(row.id) ?? row);
+    const currentRows = rows.map((row) => rowMap.get(row.id) ?? row);
+    for (const row of currentRows) {
+      rowMap.set(row.id, row);
+    }
+    return currentRows;
+  }
+
+  /** Discards the rows' pending changes and invalidates the cursors that precede them. */
+  removePurgedRows<E extends Entity>(entity: E, rows: Row<E>[]): void {
+    for (const { id, changeSeq } of rows) {
+      getRowMap<E>(this.#rows, entity).delete(id);
+      getRowMap<E>(this.#changedRows, entity).delete(id);
+      this.scope.lastPurgedChangeSeq = Math.max(this.scope.lastPurgedChangeSeq, changeSeq);
     }
   }
 

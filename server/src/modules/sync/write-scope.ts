@@ -12,16 +12,14 @@ import { ENTITIES, type Entity } from '../../rules/enums.ts';
 
 export type ScopeWrite = { transaction: QueryExecutor; state: ScopeState };
 
-/** Loads the scope's rows that match `condition` into `state`, and returns them as they are stored. */
+/** Loads the scope's rows that match `condition` into `state`, and returns them. */
 export async function loadScopeRows<E extends Entity>(
   { transaction, state }: ScopeWrite,
   entity: E,
   condition?: SQL,
 ): Promise<Row<E>[]> {
   const isInScope = eq(tablesByEntity[entity].scopeId, state.scope.id);
-  const rows = await selectRows(transaction, entity, and(isInScope, condition));
-  state.addLoadedRows(entity, rows);
-  return rows;
+  return state.addLoadedRows(entity, await selectRows(transaction, entity, and(isInScope, condition)));
 }
 
 /** Runs one query per entity. Rows of other scopes are loaded too, so that their ids count as taken. */

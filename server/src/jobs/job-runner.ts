@@ -1,0 +1,32 @@
+import { Logger, run, type Runner, type RunnerOptions } from 'graphile-worker';
+
+import { mailPayloadSchema, SEND_MAIL_TASK } from './mail-queue.ts';
+import { purgeDeletedRecords } from './purge.ts';
+import type { AppContext } from '../context.ts';
+import { deleteExpiredCredentials } from '../modules/auth/expired-credentials.ts';
+
+/** Times are UTC. `fill` runs an occurrence that was missed while no process was up. */
+const CRONTAB = `
+30 2 * * * purge_deleted_records ?fill=1d
+0 * * * * delete_expired_credentials
+`;
+
+export function buildRunnerOptions(context: AppContext): RunnerOptions {
+  return {
+    pgPool: context.database.$client,
+    noHandleSignals: true,
+    logger: new Logger(
+      () => (level, message) => context.logger[level === 'warning' ? 'warn' : level](message),
+    ),
+    taskList: {
+      [SEND_MAIL_TASK]: (payload) => context.mailer.sendMail(mailPayloadSchema.parse(payload)),
+      purge_deleted_records: () => purgeDeletedRecords(context),
+      delete_expired_credentials: () => deleteExpiredCredentials(context),
+    },
+  };
+}
+
+/** Every server process starts a runner. Each job and cron occurrence runs in one of them. */
+export function startJobRunner(context: AppContext): Promise<Runner> {
+  return run({ ...buildRunnerOptions(context), crontab: CRONTAB });
+}

@@ -1,0 +1,16 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { QueryExecutor } from '../database/connection.ts';
+import type { Mail } from '../mail/mailer.ts';
+
+export const SEND_MAIL_TASK = 'send_mail';
+
+export const mailPayloadSchema = z.object({ to: z.string(), subject: z.string(), text: z.string() });
+
+/** The jobs commit with `transaction`. The worker retries each with backoff until the SMTP server accepts it. */
+export async function enqueueMails(transaction: QueryExecutor, mails: Mail[]): Promise<void> {
+  await transaction.execute(sql`
+    select graphile_worker.add_job(${SEND_MAIL_TASK}, mail)
+    from json_array_elements(${JSON.stringify(mails)}) as mail`);
+}
