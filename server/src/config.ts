@@ -32,6 +32,9 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: commaSeparatedSchema.pipe(z.array(addressRangeSchema)),
+  RATE_LIMIT_EXEMPT_ADDRESSES: commaSeparatedSchema.pipe(
+    z.array(z.union([z.ipv4(), z.ipv6()], 'Expected an IP address')),
+  ),
   CORS_ORIGINS: commaSeparatedSchema.pipe(z.array(httpUrlSchema.transform((url) => new URL(url).origin))),
   SUPPORT_EMAILS: commaSeparatedSchema.pipe(z.array(emailSchema)),
   ICE_SERVER_URLS: commaSeparatedSchema.pipe(z.array(z.string().regex(/^(stun|turn)s?:/))),

@@ -20,6 +20,9 @@ export function createPool(databaseUrl: string, maxConnectionCount?: number): pg
     keepAlive: true,
     max: maxConnectionCount,
   });
+  // The pool discards a failed idle client by itself, but throws unless this event has a listener.
+  pool.on('error', () => undefined);
+
   const checkedOutClients = new WeakSet<pg.PoolClient>();
   pool.on('acquire', (client) => checkedOutClients.add(client));
   pool.on('release', (_error, client) => checkedOutClients.delete(client));

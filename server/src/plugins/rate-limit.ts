@@ -11,6 +11,7 @@ const MAX_PUBLIC_REQUESTS_PER_ADDRESS = 2000;
 export const rateLimitPlugin = fastifyPlugin(async (app) => {
   await app.register(rateLimit, {
     timeWindow: '1 minute',
+    allowList: (request) => app.context.config.RATE_LIMIT_EXEMPT_ADDRESSES.includes(request.ip),
     max: (request) => (isPublicRoute(request) ? MAX_PUBLIC_REQUESTS_PER_ADDRESS : MAX_REQUESTS_PER_USER),
     keyGenerator: (request) => (isPublicRoute(request) ? normalizeIP(request.ip) : request.session.user.id),
   });

@@ -8,6 +8,7 @@ import type { QueryExecutor } from '../../database/connection.ts';
 import { users } from '../../database/schema/accounts.ts';
 import { scopes } from '../../database/schema/scopes.ts';
 import type { User } from '../auth/authenticate.ts';
+import { updateMembershipNames } from '../sync/user-memberships.ts';
 
 export async function findUserByEmail(executor: QueryExecutor, email: string): Promise<User | undefined> {
   const [user] = await executor.select().from(users).where(eq(users.email, email));
@@ -26,8 +27,12 @@ export async function createAccount(
 }
 
 export async function updateUser(context: AppContext, user: User, changes: UpdateUserRequest): Promise<User> {
+  const updatedUser = { ...user, ...changes };
   if (Object.keys(changes).length > 0) {
     await context.database.update(users).set(changes).where(eq(users.id, user.id));
   }
-  return { ...user, ...changes };
+  if (changes.displayName !== undefined) {
+    await updateMembershipNames(context, updatedUser);
+  }
+  return updatedUser;
 }
