@@ -4,3 +4,6 @@ export type FieldValues = Record<string, unknown>;
 export function isSameValue(firstValue: unknown, secondValue: unknown): boolean {
   return JSON.stringify(firstValue) === JSON.stringify(secondValue);
 }
+
+/** A record of any entity. */
+export type SyncRecord = FieldValues & { id: string; version: number };

@@ -3,6 +3,28 @@ CREATE TABLE `device_values` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `keep_offline_marks` (
+	`record_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `local_files` (
+	`file_name` text PRIMARY KEY NOT NULL,
+	`mime_type` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`scope_id` text NOT NULL,
+	`entity` text NOT NULL,
+	`record_id` text NOT NULL,
+	`root_entity` text NOT NULL,
+	`root_record_id` text NOT NULL,
+	`variant` text NOT NULL,
+	`upload_state` text NOT NULL,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`next_attempt_at` text,
+	`last_used_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `local_files_by_record` ON `local_files` (`record_id`,`variant`);--> statement-breakpoint
+CREATE INDEX `local_files_by_upload_state` ON `local_files` (`upload_state`);--> statement-breakpoint
 CREATE TABLE `outbox_entries` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -20,7 +42,30 @@ CREATE TABLE `outbox_entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `outbox_entries_id_unique` ON `outbox_entries` (`id`);--> statement-breakpoint
-CREATE INDEX `outbox_entries_by_record` ON `outbox_entries` (`record_id`);--> statement-breakpoint
+CREATE INDEX `outbox_entries_by_record` ON `outbox_entries` (`record_id`,`acknowledged_at`);--> statement-breakpoint
+CREATE INDEX `outbox_entries_by_state` ON `outbox_entries` (`acknowledged_at`,`scope_id`);--> statement-breakpoint
+CREATE TABLE `rejected_changes` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`record_id` text NOT NULL,
+	`entity` text NOT NULL,
+	`scope_id` text NOT NULL,
+	`property_name` text,
+	`code` text NOT NULL,
+	`snapshot` text NOT NULL,
+	`entries` text NOT NULL,
+	`rejected_at` text NOT NULL,
+	`is_explained` integer NOT NULL,
+	`is_retrying` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `rejected_changes_recordId_unique` ON `rejected_changes` (`record_id`);--> statement-breakpoint
+CREATE TABLE `server_copies` (
+	`entity` text NOT NULL,
+	`record_id` text NOT NULL,
+	`record` text NOT NULL,
+	PRIMARY KEY(`entity`, `record_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `components` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope_id` text NOT NULL,
@@ -337,4 +382,25 @@ CREATE TABLE `zones` (
 	`kind` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `zones_by_property` ON `zones` (`property_id`,`sort_key`);
+CREATE INDEX `zones_by_property` ON `zones` (`property_id`,`sort_key`);--> statement-breakpoint
+CREATE TABLE `conflict_notices` (
+	`revision_id` text PRIMARY KEY NOT NULL,
+	`is_dismissed` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `invitations` (
+	`membership_id` text PRIMARY KEY NOT NULL,
+	`property_name` text NOT NULL,
+	`inviter_name` text,
+	`role` text NOT NULL,
+	`trade` text,
+	`invited_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `scopes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`cursor` text,
+	`last_change_seq` integer,
+	`is_full_pull_incomplete` integer DEFAULT false NOT NULL,
+	`has_completed_pull` integer DEFAULT false NOT NULL
+);

@@ -1,0 +1,28 @@
+import { and, countDistinct, eq, ne, not, or } from 'drizzle-orm';
+
+import type { QueryExecutor } from '../local-database';
+import { isPendingEntry } from './outbox';
+import { isListedRejection } from './rejected-changes';
+import { localFiles } from '../schema/local-files';
+import { outboxEntries, rejectedChanges } from '../schema/outbox';
+
+export type SyncCounts = {
+  /** Records with pending entries. A new photo counts as an upload instead. */
+  pendingChangeCount: number;
+  pendingUploadCount: number;
+  failedUploadCount: number;
+  rejectedChangeCount: number;
+};
+
+export async function getSyncCounts(executor: QueryExecutor): Promise<SyncCounts> {
+  const [pendingRecords] = await executor
+    .select({ count: countDistinct(outboxEntries.recordId) })
+    .from(outboxEntries)
+    .where(and(isPendingEntry, or(ne(outboxEntries.entity, 'photo'), not(outboxEntries.isCreate))));
+  return {
+    pendingChangeCount: pendingRecords?.count ?? 0,
+    pendingUploadCount: await executor.$count(localFiles, eq(localFiles.uploadState, 'pending')),
+    failedUploadCount: await executor.$count(localFiles, eq(localFiles.uploadState, 'failed')),
+    rejectedChangeCount: await executor.$count(rejectedChanges, isListedRejection),
+  };
+}

@@ -1,0 +1,80 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import { type DownloadRequest, DownloadStatusError, type FileStorage } from '../file-storage';
+
+const DIRECTORY_NAME = 'files';
+
+/** expo-file-system reports the HTTP status only in its error message. */
+const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
+
+function getDirectory(): Directory {
+  return new Directory(Paths.document, DIRECTORY_NAME);
+}
+
+function getFile(fileName: string): File {
+  return new File(getDirectory(), fileName);
+}
+
+async function importFile(temporaryUri: string, fileName: string): Promise<number> {
+  getDirectory().create({ idempotent: true });
+  await new File(temporaryUri).move(getFile(fileName), { overwrite: true });
+  return getFile(fileName).size;
+}
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+async function downloadFile({
+  url,
+  headers,
+  fileName,
+  signal,
+  onProgress,
+}: DownloadRequest): Promise<number> {
+  // Android leaves a partial file when a download fails.
+  const temporaryFile = new File(Paths.cache, `${fileName}.download`);
+  try {
+    await File.downloadFileAsync(url, temporaryFile, {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress?.({ transferredBytes: bytesWritten, totalBytes: totalBytes < 0 ? null : totalBytes }),
+    });
+  } catch (error) {
+    deleteIfExists(temporaryFile);
+    const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
+    throw status ? new DownloadStatusError(Number(status)) : error;
+  }
+  return importFile(temporaryFile.uri, fileName);
+}
+
+export const nativeFileStorage: FileStorage = {
+  importFile,
+  downloadFile,
+  async readFirstBytes(fileName, byteCount) {
+    const file = getFile(fileName);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(Math.min(byteCount, file.size));
+    } finally {
+      handle.close();
+    }
+  },
+  async getFileUri(fileName) {
+    return getFile(fileName).uri;
+  },
+  // React Native's FormData streams a `{ uri }` part from disk, which the DOM's type does not declare.
+  async appendToFormData(formData: { append(name: string, value: unknown): void }, fileName, mimeType) {
+    formData.append('file', { uri: getFile(fileName).uri, name: fileName, type: mimeType });
+  },
+  async deleteFile(fileName) {
+    deleteIfExists(getFile(fileName));
+  },
+  async deleteAllFiles() {
+    deleteIfExists(getDirectory());
+  },
+};

@@ -1,0 +1,6 @@
+/** Keeps one secret across restarts. */
+export type TokenStorage = {
+  readValue(): Promise<string | null>;
+  writeValue(value: string): Promise<void>;
+  deleteValue(): Promise<void>;
+};
