@@ -40,3 +40,20 @@ export async function createTestDatabase() {
     dropDatabase: () => runMaintenanceStatement(`drop database ${databaseName} with (force)`),
   };
 }
+
+function getDatabaseName(databaseUrl) {
+  return new URL(databaseUrl).pathname.slice(1);
+}
+
+/** Ends every connection to one test database, as a PostgreSQL restart does. */
+export function terminateConnections(databaseUrl) {
+  return runMaintenanceStatement(
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${getDatabaseName(databaseUrl)}'`,
+  );
+}
+
+export function setConnectionsAllowed(databaseUrl, isAllowed) {
+  return runMaintenanceStatement(
+    `alter database ${getDatabaseName(databaseUrl)} allow_connections ${isAllowed}`,
+  );
+}

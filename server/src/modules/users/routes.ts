@@ -1,7 +1,8 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import { updateUserRequestSchema, userSchema } from './schemas.ts';
-import { updateUser } from './service.ts';
+import { deleteAccount, updateUser } from './service.ts';
 import { errorResponseSchema } from '../../errors.ts';
 
 export const userRoutes: FastifyPluginAsyncZod = async (app) => {
@@ -23,5 +24,19 @@ export const userRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     (request) => updateUser(app.context, request.session.user, request.body),
+  );
+
+  app.delete(
+    '/users/me',
+    {
+      schema: {
+        operationId: 'deleteCurrentUser',
+        response: { 204: z.undefined(), default: errorResponseSchema },
+      },
+    },
+    async (request, reply) => {
+      await deleteAccount(app.context, request.session.user);
+      return reply.status(204).send();
+    },
   );
 };

@@ -5,10 +5,11 @@ import { eq } from 'drizzle-orm';
 import type { UpdateUserRequest } from './schemas.ts';
 import type { AppContext } from '../../context.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
-import { users } from '../../database/schema/accounts.ts';
+import { sessions, users } from '../../database/schema/accounts.ts';
 import { scopes } from '../../database/schema/scopes.ts';
 import type { User } from '../auth/authenticate.ts';
-import { updateMembershipNames } from '../sync/user-memberships.ts';
+import { deleteScope } from '../sync/delete-scope.ts';
+import { endUserMemberships, updateMembershipNames } from '../sync/user-memberships.ts';
 
 export async function findUserByEmail(executor: QueryExecutor, email: string): Promise<User | undefined> {
   const [user] = await executor.select().from(users).where(eq(users.email, email));
@@ -35,4 +36,20 @@ export async function updateUser(context: AppContext, user: User, changes: Updat
     await updateMembershipNames(context, updatedUser);
   }
   return updatedUser;
+}
+
+/**
+ * Deletes the account with its sessions, passkeys and support tickets. Its records in properties stay.
+ * The sessions go last, so that the client can repeat a request that failed midway.
+ */
+export async function deleteAccount(context: AppContext, user: User): Promise<void> {
+  const { database, events } = context;
+  await endUserMemberships(context, user);
+  await deleteScope(context, user.id);
+
+  const userSessions = await database.select().from(sessions).where(eq(sessions.userId, user.id));
+  await database.delete(users).where(eq(users.id, user.id));
+  for (const session of userSessions) {
+    events.emit('sessionEnded', { sessionId: session.id });
+  }
 }
