@@ -9,5 +9,6 @@ export function addDays(date: string, dayCount: number): string {
 
 /** Returns a negative count when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return dayjs(endDate).diff(startDate, 'day');
+  // Rounded, because a day starts at 01:00 where daylight saving time begins at midnight.
+  return Math.round(dayjs(endDate).diff(startDate, 'day', true));
 }

@@ -5,7 +5,9 @@ const ATTIC_LEVEL = 1000;
 const UNKNOWN_LEVEL = 2000;
 const EMPTY_LEVEL = 3000;
 
-const BASEMENT_PATTERN = /^[-−–]|\b(u|ug|untergeschoss|keller|ss|sous-sol|interrato|b|basement)\b/;
+const BASEMENT_PATTERN = /\b(ug|untergeschoss|keller|ss|sous-sol|interrato|basement)\b/;
+/** Matches `-1`, `Niveau −2`, `U1` and `B2`. */
+const BASEMENT_NUMBER_PATTERN = /(^|\s)[-−–]\d|^[ub] ?\d/i;
 const GROUND_PATTERN = /\b(eg|erdgeschoss|parterre|rez|rdc|pt|pianterreno|terra|gf|ground)\b/;
 const ATTIC_PATTERN = /\b(dg|dach|dachgeschoss|attika|combles|attique|toiture|sottotetto|tetto|attic|roof)\b/;
 
@@ -27,7 +29,7 @@ export function getFloorLevel(floor: string): number {
   }
   const digits = /\d+/.exec(floor)?.[0];
   const words = foldText(floor).replace(/\d+/g, ' ');
-  if (BASEMENT_PATTERN.test(words) || /\s-\d/.test(floor)) {
+  if (BASEMENT_PATTERN.test(words) || BASEMENT_NUMBER_PATTERN.test(floor)) {
     return -Number(digits ?? 1);
   }
   if (GROUND_PATTERN.test(words)) {

@@ -4,8 +4,10 @@ import { v5 as generateUuidV5 } from 'uuid';
 
 import { buildCreateEntry, createSyncClient } from './sync-client.ts';
 import { createUser } from './test-user.ts';
+import { PULL_PAGE_SIZE } from '../../src/modules/sync/pull.ts';
 import { findUnusedColor } from '../../src/rules/colors.ts';
 import { getKeyGroupAccessName, KEY_GROUP_ACCESS_NAMESPACE } from '../../src/rules/doors.ts';
+import { MAX_PUSH_ENTRY_COUNT } from '../../src/rules/limits.ts';
 
 /** Creates a property and returns its owner's sync client, whose `scopeId` is the property's id. */
 export async function createPropertyOwner(context, { user, name = 'Block A' } = {}) {
@@ -93,4 +95,17 @@ export async function prepareCreateEntry(client, entity, overrides = {}) {
 export async function createRecord(client, entity, overrides = {}) {
   const { payload, recordId } = await prepareCreateEntry(client, entity, overrides);
   return client.createRecord(entity, payload, recordId);
+}
+
+/** Creates PULL_PAGE_SIZE measures, so that a pull from the beginning has a second page. */
+export async function fillPullPage(client) {
+  for (let count = 0; count < PULL_PAGE_SIZE; count += MAX_PUSH_ENTRY_COUNT) {
+    await client.pushEntries(
+      Array.from({ length: MAX_PUSH_ENTRY_COUNT }, () => buildCreateEntry('measure', { title: 'Seal' })),
+    );
+  }
+}
+
+export async function deleteProperty(owner) {
+  return owner.deleteRecord('property', await owner.pullRecord('property', owner.scopeId));
 }

@@ -53,6 +53,7 @@ export function createSyncClient({ app }, user, scopeId) {
     return records;
   }
 
+  const listScopes = async () => (await app.inject({ url: '/sync/scopes', headers })).json();
   const pushCreate = (entity, payload, recordId) => pushEntry(buildCreateEntry(entity, payload, recordId));
   const pushUpdate = (entity, record, payload) => pushEntry(buildUpdateEntry(entity, record, payload));
   const pushDelete = (entity, record) => pushEntry(buildDeleteEntry(entity, record));
@@ -72,6 +73,7 @@ export function createSyncClient({ app }, user, scopeId) {
     pullPage,
     pullRecords,
     pullRecord: async (entity, id) => (await pullRecords(entity)).find((record) => record.id === id),
-    listScopes: async () => (await app.inject({ url: '/sync/scopes', headers })).json(),
+    listScopes,
+    listScopeIds: async () => (await listScopes()).scopes.map((scope) => scope.id),
   };
 }

@@ -42,15 +42,6 @@ export class ScopeState {
     return currentRows;
   }
 
-  /** Discards the rows' pending changes and invalidates the cursors that precede them. */
-  removePurgedRows<E extends Entity>(entity: E, rows: Row<E>[]): void {
-    for (const { id, changeSeq } of rows) {
-      getRowMap<E>(this.#rows, entity).delete(id);
-      getRowMap<E>(this.#changedRows, entity).delete(id);
-      this.scope.lastPurgedChangeSeq = Math.max(this.scope.lastPurgedChangeSeq, changeSeq);
-    }
-  }
-
   /** Also returns a soft-deleted row, but never a row of another scope. */
   findRow<E extends Entity>(entity: E, id: string | null): Row<E> | undefined {
     const row = id === null ? undefined : getRowMap<E>(this.#rows, entity).get(id);

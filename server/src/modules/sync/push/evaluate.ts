@@ -9,15 +9,18 @@ import type { Row } from '../rows.ts';
 import { payloadSchemas } from '../schemas/payloads.ts';
 import type { PushEntry } from '../schemas/protocol.ts';
 
-function getOperation({ entity, op, isCreate, payload }: PushEntry, recordExists: boolean): Operation {
+function getOperation(
+  { entity, op, isCreate, payload }: PushEntry,
+  previousRow: Row<WritableEntity> | undefined,
+): Operation {
   if (op === 'delete') {
     return 'delete';
   }
   // Devices derive the id of a keyGroupAccess, so any entry for it may be the first.
-  if (!recordExists && (isCreate || entity === 'keyGroupAccess')) {
+  if (!previousRow && (isCreate || entity === 'keyGroupAccess')) {
     return 'create';
   }
-  return payload.deletedAt === null ? 'restore' : 'update';
+  return previousRow?.deletedAt && payload.deletedAt === null ? 'restore' : 'update';
 }
 
 /** Returns undefined when the payload is invalid or changes an immutable field. */
@@ -38,7 +41,8 @@ function applyPayload<E extends WritableEntity>(
   if (!previousRow) {
     return rules.buildRow({ ...context.state.buildBaseColumns(recordId), ...parsed.data }, context);
   }
-  if (rules.immutableFields?.some((field) => listChangedFields(previousRow, parsed.data).includes(field))) {
+  const changedFields = listChangedFields(previousRow, parsed.data);
+  if (rules.immutableFields?.some((field) => changedFields.includes(field))) {
     return undefined;
   }
   return { ...previousRow, ...parsed.data, deletedAt: null };
@@ -66,7 +70,7 @@ export function evaluateEntry<E extends WritableEntity>(
   const entity: E = entry.entity;
   const rules = rulesByEntity[entity];
   const previousRow = state.findRow(entity, entry.recordId);
-  const intent = { ...entry, operation: getOperation(entry, previousRow !== undefined) };
+  const intent = { ...entry, operation: getOperation(entry, previousRow) };
 
   const accessRejection = authorizeWrite(intent, context) ?? validateNotDeleted(intent, state);
   if (accessRejection) {

@@ -4,6 +4,7 @@ import { findCallerRole } from './authorize.ts';
 import type { PushContext, RejectionCode } from './entity-rules.ts';
 import { evaluateEntry } from './evaluate.ts';
 import { loadEntryRows } from './load.ts';
+import { enqueueNotifications } from './notifications.ts';
 import type { AppContext } from '../../../context.ts';
 import type { QueryExecutor } from '../../../database/connection.ts';
 import { appliedEntries } from '../../../database/schema/scopes.ts';
@@ -75,6 +76,7 @@ export async function pushEntries(
     }
 
     await insertAppliedEntryIds(write.transaction, user.id, appliedEntryIds);
+    await enqueueNotifications(write.transaction, pushContext);
     return results;
   });
 }
