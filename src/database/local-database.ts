@@ -21,9 +21,14 @@ export type LocalDatabase = QueryExecutor & {
 };
 
 function createExecutor(executeStatement: SqliteConnection['executeStatement']): SqliteRemoteDatabase {
-  return drizzle(async (statement, parameters) => ({ rows: await executeStatement(statement, parameters) }), {
-    casing: 'snake_case',
-  });
+  // The proxy driver reads `casing` only from its third argument.
+  return drizzle(
+    async (statement, parameters) => ({ rows: await executeStatement(statement, parameters) }),
+    undefined,
+    {
+      casing: 'snake_case',
+    },
+  );
 }
 
 /** Serializes all access, because concurrent transactions on one connection would roll each other back. */

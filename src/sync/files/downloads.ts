@@ -15,7 +15,7 @@ import type { SyncContext } from '../sync-context';
 import { evictFiles, getCacheLimit } from './file-cache';
 
 /** A generous estimate of one thumbnail, so that the prefetched ones fit into the cache. */
-const THUMBNAIL_BUDGET_BYTES = 64 * 1024;
+const THUMBNAIL_BUDGET_BYTES = 100 * 1024;
 
 /** These concern one file. Any other failure would repeat for the remaining files. */
 const SINGLE_FILE_ERROR_CODES: AppErrorCode[] = [
