@@ -8,6 +8,8 @@ import type { ApiUser } from './users';
 
 export type ServerRecord<E extends Entity = Entity> = Changes[E][number];
 
+type RecordVersion = Pick<ServerRecord, 'id' | 'scopeId' | 'version'>;
+
 /** Returns the server copy of each entry's record. Throws when the server rejects an entry. */
 async function pushEntries(user: ApiUser, scopeId: string, entries: PushEntry[]): Promise<ServerRecord[]> {
   const records: ServerRecord[] = [];
@@ -36,7 +38,7 @@ function buildCreateEntry(
 
 function buildUpdateEntry(
   entity: WritableEntity,
-  { id, version }: ServerRecord,
+  { id, version }: RecordVersion,
   payload: PushEntry['payload'],
 ): PushEntry {
   return {
@@ -72,7 +74,7 @@ export function createRecords<E extends WritableEntity>(
 export function updateRecord<E extends WritableEntity>(
   user: ApiUser,
   entity: E,
-  record: ServerRecord,
+  record: RecordVersion,
   changedFields: Partial<ServerRecord<E>>,
   conflictFields?: string[],
 ): Promise<ServerRecord> {
@@ -82,7 +84,7 @@ export function updateRecord<E extends WritableEntity>(
   });
 }
 
-export function deleteRecord(user: ApiUser, entity: WritableEntity, record: ServerRecord): Promise<unknown> {
+export function deleteRecord(user: ApiUser, entity: WritableEntity, record: RecordVersion): Promise<unknown> {
   return pushEntries(user, record.scopeId, [{ ...buildUpdateEntry(entity, record, {}), op: 'delete' }]);
 }
 
