@@ -8,6 +8,7 @@ type BackendOptions = MailInboxOptions & {
   apiPort: number;
   databaseUrl: string;
   storageDirectory: string;
+  shouldWatchSources?: boolean;
   /** Server settings that replace the defaults. */
   settings: Record<string, string>;
 };
@@ -48,7 +49,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   await createDatabaseIfMissing(options.databaseUrl);
   await runServerMigrations(environment);
   const inbox = await startMailInbox(options);
-  let server = await startApiServer(environment).catch(async (error: unknown) => {
+  let server = await startApiServer(environment, options.shouldWatchSources).catch(async (error: unknown) => {
     await inbox.stop();
     throw error;
   });
@@ -60,7 +61,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     stopServer: (signal) => server.stop(signal),
     async restartServer() {
       await server.stop();
-      server = await startApiServer(environment);
+      server = await startApiServer(environment, options.shouldWatchSources);
     },
     async close() {
       await server.stop();
