@@ -37,6 +37,7 @@ function buildServerEnvironment(options: BackendOptions): NodeJS.ProcessEnv {
     HOST: '127.0.0.1',
     PORT: String(options.apiPort),
     LOG_LEVEL: 'error',
+    RATE_LIMIT_EXEMPT_ADDRESSES: '127.0.0.1',
     SUPPORT_EMAILS: TEST_LOGINS.support.email,
     ...options.settings,
   };

@@ -18,29 +18,12 @@ const IMAGE_HEIGHT = 900;
 const ZOOM_LEVEL_COUNT = 3;
 const MARGIN_RATIO_PER_ZOOM_LEVEL = 0.06;
 
-const sceneCache = new Map<IllustrationName, Promise<Buffer>>();
-let wallImage: Promise<Buffer> | undefined;
-
-function getSvgPath(name: string): string {
-  return path.join(__dirname, 'illustrations', `${name}.svg`);
-}
-
-async function renderScene(name: IllustrationName): Promise<Buffer> {
-  wallImage ??= sharp(getSvgPath('wall')).jpeg({ quality: 95 }).toBuffer();
-  return sharp(await wallImage)
-    .composite([{ input: getSvgPath(name) }])
-    .jpeg({ quality: 95 })
-    .toBuffer();
-}
-
 /** Returns a JPEG of the subject on a concrete wall. `variantIndex` varies how closely it is cropped. */
-export async function renderIllustration(name: IllustrationName, variantIndex = 0): Promise<Buffer> {
-  const scene = sceneCache.get(name) ?? renderScene(name);
-  sceneCache.set(name, scene);
+export function renderIllustration(name: IllustrationName, variantIndex = 0): Promise<Buffer> {
   const marginRatio = (variantIndex % ZOOM_LEVEL_COUNT) * MARGIN_RATIO_PER_ZOOM_LEVEL;
   const left = Math.round(IMAGE_WIDTH * marginRatio);
   const top = Math.round(IMAGE_HEIGHT * marginRatio);
-  return sharp(await scene)
+  return sharp(path.join(__dirname, 'illustrations', `${name}.jpg`))
     .extract({ left, top, width: IMAGE_WIDTH - 2 * left, height: IMAGE_HEIGHT - 2 * top })
     .jpeg()
     .toBuffer();

@@ -52,6 +52,7 @@ const BUILDING_CHECKS: Check[] = [
   { title: 'Fire plan review', intervalUnit: 'month', intervalCount: 24, nextDue: getRelativeDate(260) },
   { title: 'Key safe check', intervalUnit: 'month', intervalCount: 12, nextDue: getRelativeDate(74) },
   { title: 'Hose reel check', intervalUnit: 'month', intervalCount: 12, nextDue: getRelativeDate(190) },
+  { title: 'Fire warden training', intervalUnit: 'month', intervalCount: 12, nextDue: getRelativeDate(150) },
 ];
 
 function buildDoorReminders(assigneeId: string): Partial<Reminder>[] {
