@@ -3,6 +3,7 @@ import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 import { buildApp } from '../../src/app.ts';
 import { createDependencies } from '../../src/dependencies.ts';
+import { startJobRunner } from '../../src/jobs/job-runner.ts';
 import { createAuthClient } from '../support/auth-client.ts';
 import { createPropertyOwner, createRecord, prepareCreateEntry } from '../support/record-factories.ts';
 import { startListening } from '../support/socket-client.ts';
@@ -86,6 +87,21 @@ it('recovers when every pooled connection is lost and never released', async () 
   await simulateRestart();
 
   expect((await app.inject('/health')).statusCode).toBe(200);
+});
+
+it('sends queued mail after a restart', async () => {
+  const jobRunner = await startJobRunner(context);
+  onTestFinished(() => jobRunner.stop());
+  const owner = await createPropertyOwner(context);
+  const listRecipients = () => context.sentMails.map((mail) => mail.to);
+  await createRecord(owner, 'membership', { email: 'before@emberproof.test' });
+  await expect.poll(listRecipients).toContain('before@emberproof.test');
+
+  await terminateConnections(config.DATABASE_URL);
+  await expect.poll(async () => (await app.inject('/health')).statusCode).toBe(200);
+  await createRecord(owner, 'membership', { email: 'after@emberproof.test' });
+
+  await expect.poll(listRecipients).toContain('after@emberproof.test');
 });
 
 it('closes while the Socket.IO adapter is still connecting', async () => {

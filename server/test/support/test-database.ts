@@ -48,7 +48,7 @@ function getDatabaseName(databaseUrl) {
 /** Ends every connection to one test database, as a PostgreSQL restart does. */
 export function terminateConnections(databaseUrl) {
   return runMaintenanceStatement(
-    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${getDatabaseName(databaseUrl)}'`,
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${getDatabaseName(databaseUrl)}'`,
   );
 }
 
