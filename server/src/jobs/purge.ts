@@ -5,7 +5,7 @@ import type { AppContext } from '../context.ts';
 import { revisions, tablesByEntity } from '../database/schema/records.ts';
 import { deleteRowsAndFiles, deleteScopeRows, listStorageKeys } from '../modules/sync/delete-scope.ts';
 import { REFERENCE_FIELDS } from '../modules/sync/references.ts';
-import { getColumn, matchIds } from '../modules/sync/repository.ts';
+import { getColumn, matchIds, selectRows } from '../modules/sync/repository.ts';
 import type { FieldValues, Row } from '../modules/sync/rows.ts';
 import { loadScopeRows, type ScopeWrite } from '../modules/sync/write-scope.ts';
 import { type Entity, WRITABLE_ENTITIES, type WritableEntity } from '../rules/enums.ts';
