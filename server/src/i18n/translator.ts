@@ -1,10 +1,10 @@
 import { createInstance, type TFunction } from 'i18next';
 
+import type { Locale } from '../rules/enums.ts';
 import { de } from './locales/de/index.ts';
 import { en } from './locales/en/index.ts';
 import { fr } from './locales/fr/index.ts';
 import { it } from './locales/it/index.ts';
-import type { Locale } from '../rules/enums.ts';
 
 type Resources = typeof en;
 

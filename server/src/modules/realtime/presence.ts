@@ -3,6 +3,8 @@ import type { RealtimeServer } from './socket-types.ts';
 import type { AppContext } from '../../context.ts';
 
 const PROPERTY_ROOM_PREFIX = getRoomName('property', '');
+/** The sockets of a crashed process leave their rooms without an event. */
+const REFRESH_INTERVAL_MS = 60_000;
 
 /**
  * Sends `presence:update` when a property's room changes in any process. Each process updates only
@@ -48,6 +50,16 @@ export function trackPresence(io: RealtimeServer, { logger }: AppContext): void 
     }
   }
 
+  function refreshAllRooms(): void {
+    for (const room of io.sockets.adapter.rooms.keys()) {
+      if (room.startsWith(PROPERTY_ROOM_PREFIX)) {
+        void updatePresence(room.slice(PROPERTY_ROOM_PREFIX.length));
+      }
+    }
+  }
+
+  const refreshTimer = setInterval(refreshAllRooms, REFRESH_INTERVAL_MS);
+  io.httpServer.once('close', () => clearInterval(refreshTimer));
   io.sockets.adapter.on('join-room', handleRoomChange);
   io.sockets.adapter.on('leave-room', handleRoomChange);
   io.on('presence:changed', updatePresence);
