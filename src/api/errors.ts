@@ -4,7 +4,8 @@ import type { ErrorCode } from './generated/types.gen';
 import { zErrorResponse } from './generated/zod.gen';
 
 /** `invalid_response` is a response that is not the server's, such as a proxy's HTML page. */
-export type LocalErrorCode = 'unreachable' | 'invalid_response' | 'cancelled' | 'unexpected';
+export type LocalErrorCode =
+  'unreachable' | 'invalid_response' | 'cancelled' | 'unreadable_image' | 'unexpected';
 
 export type AppErrorCode = ErrorCode | LocalErrorCode;
 

@@ -221,7 +221,9 @@ CREATE TABLE `measures` (
 	`recorded_at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `measures_by_property` ON `measures` (`property_id`,`deleted_at`,`floor`,`recorded_at`,`trade`,`status`);--> statement-breakpoint
+CREATE INDEX `measures_by_property` ON `measures` (`property_id`,`deleted_at`,`recorded_at`,`floor`,`trade`,`status`);--> statement-breakpoint
+CREATE INDEX `measures_by_door` ON `measures` (`door_id`) WHERE door_id is not null;--> statement-breakpoint
+CREATE INDEX `measures_by_component` ON `measures` (`component_id`) WHERE component_id is not null;--> statement-breakpoint
 CREATE TABLE `memberships` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope_id` text NOT NULL,

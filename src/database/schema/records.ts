@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import * as enums from '@/server/src/rules/enums';
@@ -55,11 +56,17 @@ export const measures = sqliteTable(
     index('measures_by_property').on(
       table.propertyId,
       table.deletedAt,
-      table.floor,
       table.recordedAt,
+      table.floor,
       table.trade,
       table.status,
     ),
+    index('measures_by_door')
+      .on(table.doorId)
+      .where(sql`door_id is not null`),
+    index('measures_by_component')
+      .on(table.componentId)
+      .where(sql`component_id is not null`),
   ],
 );
 
