@@ -88,19 +88,23 @@ export async function pullScope(context: SyncContext, scopeId: string, epoch: st
   const reportProgress = (progress: number | null): void =>
     setProgress(syncStatusStore, 'pullProgressByScopeId', scopeId, scope?.hasCompletedPull ? null : progress);
 
+  let recordCount = 0;
+  async function commitPage(page: FetchedPage): Promise<void> {
+    await database.runTransaction((transaction) => storePage(transaction, scopeId, page, userId));
+    recordCount += Object.values(page.changes).reduce((sum, records) => sum + records.length, 0);
+    reportProgress(recordCount / Math.max(page.lastChangeSeq, 1));
+  }
+
   reportProgress(0);
   try {
-    let recordCount = 0;
-    let nextPage: FetchedPage | null = await fetchPage(context, scopeId, epoch, scope?.cursor ?? null);
-    while (nextPage) {
-      const page: FetchedPage = nextPage;
-      // The next page downloads while this one is stored.
-      const download = page.hasMore ? fetchPage(context, scopeId, epoch, page.cursor) : null;
-      const write = database.runTransaction((transaction) => storePage(transaction, scopeId, page, userId));
-      [nextPage] = await Promise.all([download, write]);
-      recordCount += Object.values(page.changes).reduce((sum, records) => sum + records.length, 0);
-      reportProgress(recordCount / Math.max(page.lastChangeSeq, 1));
+    let page = await fetchPage(context, scopeId, epoch, scope?.cursor ?? null);
+    while (page.hasMore) {
+      // The next page downloads while this one is stored. Both end before a failure ends the pull.
+      const operations = [fetchPage(context, scopeId, epoch, page.cursor), commitPage(page)] as const;
+      await Promise.allSettled(operations);
+      [page] = await Promise.all(operations);
     }
+    await commitPage(page);
   } finally {
     reportProgress(null);
   }
