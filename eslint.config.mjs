@@ -72,4 +72,9 @@ export default defineConfig(
       message: 'Rules may import only dayjs and other rules.',
     }),
   },
+  {
+    files: ['e2e/**/fixtures.ts'],
+    // Playwright requires a destructuring pattern as a fixture's first parameter.
+    rules: { 'no-empty-pattern': 'off' },
+  },
 );

@@ -1,8 +1,8 @@
 import type { AppServices } from '@/src/services/app-services';
 
-import { createBrowserServices } from '../stand-ins/app-services';
 import { acquireDatabaseLock } from './database-lock';
 import { showSignInHelp } from './sign-in-help';
+import { createBrowserServices } from '../stand-ins/app-services';
 
 declare global {
   interface Window {

@@ -1,6 +1,5 @@
 import type { ScopesResponse } from '@/src/api/generated/types.gen';
 
-import type { BackendUrls } from '../backend/backend';
 import { seedComponents } from './components';
 import { seedDocuments } from './documents';
 import { seedDoors } from './doors';
@@ -13,6 +12,7 @@ import { seedReminders } from './reminders';
 import { seedSupportTicket, seedTickets } from './tickets';
 import { signInDemoUsers, type DemoUsers } from './users';
 import { seedZones } from './zones';
+import type { BackendUrls } from '../backend/backend';
 
 /** Each step may refer to the records of earlier steps. */
 const SEED_STEPS = [
