@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PassThrough } from 'node:stream';
 
 import { expect, vi } from 'vitest';
 
@@ -10,10 +11,14 @@ import {
   countStoredFiles,
   uploadFile,
 } from '../support/files.ts';
-import { it } from '../support/property-test.ts';
+import { it as propertyTest } from '../support/property-test.ts';
 import { createRecord } from '../support/record-factories.ts';
 
 const jpeg = await buildImage();
+
+const it = propertyTest.extend('origin', { scope: 'file' }, ({ context }) =>
+  context.app.listen({ host: '127.0.0.1', port: 0 }),
+);
 
 it('sets storageKey on the record without a revision', async ({ context, owner }) => {
   const photo = await createRecord(owner, 'photo');
@@ -107,12 +112,11 @@ it("accepts a viewer's upload for their own message", async ({ context, owner, v
 });
 
 it("rejects a non-member's large upload over HTTP with a coded response", async ({
-  context,
   owner,
   nonMember,
+  origin,
 }) => {
   const document = await createRecord(owner, 'document');
-  const origin = await context.app.listen({ host: '127.0.0.1', port: 0 });
 
   const response = await fetch(`${origin}/files`, {
     method: 'POST',
@@ -121,6 +125,22 @@ it("rejects a non-member's large upload over HTTP with a coded response", async 
   });
 
   expect(await response.json()).toMatchObject({ code: 'not_a_member' });
+});
+
+it('removes the partial file of an interrupted upload', async ({ context, owner, origin }) => {
+  const document = await createRecord(owner, 'document');
+  const initialFileCount = await countStoredFiles(context);
+  const encodedForm = new Response(buildUploadForm('document', document.id, buildPdfBytes(100_000)));
+  const headers = { ...owner.user.headers, 'content-type': encodedForm.headers.get('content-type') };
+  const body = new PassThrough();
+  body.write(Buffer.from(await encodedForm.arrayBuffer(), 0, 50_000));
+  const upload = fetch(`${origin}/files`, { method: 'POST', headers, body, duplex: 'half' });
+  await expect.poll(() => countStoredFiles(context), { timeout: 10_000 }).toBe(initialFileCount + 1);
+
+  body.destroy(new Error('Connection lost'));
+
+  await expect(upload).rejects.toThrow();
+  await expect.poll(() => countStoredFiles(context), { timeout: 10_000 }).toBe(initialFileCount);
 });
 
 it('returns record_deleted for an unknown record', async ({ context, owner }) => {

@@ -1,4 +1,5 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { canReadScope } from './access.ts';
 import { requireCurrentEpoch } from './epoch.ts';
@@ -44,28 +45,33 @@ function resolveCursor(scope: Scope, since: string | undefined): Cursor {
   return cursor;
 }
 
-function buildFieldSelection(entity: Entity, field: string): SQL {
-  const column = getColumn(entity, field);
-  const value = column.getSQLType().startsWith('timestamp')
-    ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : column;
-  return sql`${value} as ${sql.identifier(field)}`;
+function buildFieldSelection(entity: Entity, field: string): string {
+  const columnName = `"${toSnakeCase(field)}"`;
+  const value = getColumn(entity, field).getSQLType().startsWith('timestamp')
+    ? `to_char(${columnName} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : columnName;
+  return `${value} as "${field}"`;
 }
 
-function buildEntityQuery(entity: Entity, { scopeId, afterChangeSeq, throughChangeSeq }: PageRange): SQL {
-  const fields = Object.keys(recordSchemas[entity].shape).map((field) => buildFieldSelection(entity, field));
-  return sql`
-    select ${entity} as entity, coalesce(json_agg(record), '[]')::text as records
-    from (
-      select ${sql.join(fields, sql`, `)}
-      from ${tablesByEntity[entity]}
-      where scope_id = ${scopeId} and change_seq > ${afterChangeSeq} and change_seq <= ${throughChangeSeq}
-      order by change_seq
-    ) as record`;
-}
+const ENTITY_SELECTIONS = ENTITIES.map((entity) => {
+  const fields = Object.keys(recordSchemas[entity].shape);
+  return { entity, selection: sql.raw(fields.map((field) => buildFieldSelection(entity, field)).join()) };
+});
 
-async function selectChangesJson(transaction: QueryExecutor, range: PageRange): Promise<string> {
-  const queries = ENTITIES.map((entity) => buildEntityQuery(entity, range));
+async function selectChangesJson(
+  transaction: QueryExecutor,
+  { scopeId, afterChangeSeq, throughChangeSeq }: PageRange,
+): Promise<string> {
+  const queries = ENTITY_SELECTIONS.map(
+    ({ entity, selection }) => sql`
+      select ${entity} as entity, coalesce(json_agg(record), '[]')::text as records
+      from (
+        select ${selection}
+        from ${tablesByEntity[entity]}
+        where scope_id = ${scopeId} and change_seq > ${afterChangeSeq} and change_seq <= ${throughChangeSeq}
+        order by change_seq
+      ) as record`,
+  );
   const { rows } = await transaction.execute<{ entity: Entity; records: string }>(
     sql.join(queries, sql` union all `),
   );

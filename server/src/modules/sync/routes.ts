@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -21,6 +23,9 @@ const MAX_ENTRY_BYTES = 48 * 1024;
 /** A rejected entry sets the status of a response with results; a rejected request has an error body. */
 const pushRejectionSchema = z.union([pushResponseSchema, errorResponseSchema]);
 
+/** Most bytes of a record are ids, which a higher level compresses little further at twice the time. */
+const FAST_COMPRESSION = { zlibOptions: { level: constants.Z_BEST_SPEED } };
+
 function sendJsonText(reply: FastifyReply, jsonText: string): void {
   void reply.type('application/json').send(jsonText);
 }
@@ -40,6 +45,7 @@ export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
   app.get(
     '/sync/pull',
     {
+      compress: FAST_COMPRESSION,
       schema: {
         operationId: 'pullChanges',
         querystring: pullQuerySchema,
@@ -56,6 +62,9 @@ export const syncRoutes: FastifyPluginAsyncZod = async (app) => {
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_ENTRY_COUNT * MAX_ENTRY_BYTES,
+      compress: FAST_COMPRESSION,
+      // pushEntries has already parsed each record with its entity's schema.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         operationId: 'pushEntries',
         description: 'The HTTP status is that of the first result other than 200.',

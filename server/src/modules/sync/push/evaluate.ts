@@ -70,7 +70,7 @@ export function evaluateEntry<E extends WritableEntity>(
   const entity: E = entry.entity;
   const rules = rulesByEntity[entity];
   const previousRow = state.findRow(entity, entry.recordId);
-  const intent = { ...entry, operation: getOperation(entry, previousRow) };
+  const intent = { operation: getOperation(entry, previousRow), ...entry };
 
   const accessRejection = authorizeWrite(intent, context) ?? validateNotDeleted(intent, state);
   if (accessRejection) {

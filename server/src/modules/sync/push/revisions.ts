@@ -53,7 +53,6 @@ export function saveRevision(
     (field) => findLastWriterId(state, previousRow, field) ?? [],
   );
   state.saveRow('revision', {
-    ...state.buildBaseColumns(randomUUID()),
     entity,
     recordId: row.id,
     recordVersion: row.version,
@@ -62,5 +61,6 @@ export function saveRevision(
     newValues: pickFields(row, changedFields),
     conflictFields: overwrittenFields,
     overwrittenAuthorIds: [...new Set(overwrittenAuthorIds)],
+    ...state.buildBaseColumns(randomUUID()),
   });
 }
