@@ -16,9 +16,11 @@ import { createRecord } from '../support/record-factories.ts';
 
 const jpeg = await buildImage();
 
-const it = propertyTest.extend('origin', { scope: 'file' }, ({ context }) =>
-  context.app.listen({ host: '127.0.0.1', port: 0 }),
-);
+const it = propertyTest.extend('origin', { scope: 'file' }, ({ context }, { onCleanup }) => {
+  // After an aborted request, fetch opens a connection that it never uses and that would delay app.close().
+  onCleanup(() => context.app.server.closeAllConnections());
+  return context.app.listen({ host: '127.0.0.1', port: 0 });
+});
 
 it('sets storageKey on the record without a revision', async ({ context, owner }) => {
   const photo = await createRecord(owner, 'photo');

@@ -6,6 +6,7 @@ import { calculateNextDueAfterInspection } from '../../../../rules/recurrence.ts
 import type { Row } from '../../rows.ts';
 import type { EntityRules, PushContext } from '../entity-rules.ts';
 import { saveRevision } from '../revisions.ts';
+import { resolveTarget } from '../shared-fields.ts';
 
 function advanceReminder(inspection: Row<'inspection'>, context: PushContext): void {
   const reminder = context.state.findRow('reminder', inspection.reminderId);
@@ -39,8 +40,7 @@ export const inspectionRules: EntityRules<'inspection'> = {
   deriveRow: ({ row }) => ({
     ...row,
     result: hasFailedItem(row.checklist) ? 'fail' : row.result,
-    targetType: row.targetId === null ? 'none' : row.targetType,
-    targetId: row.targetType === 'none' ? null : row.targetId,
+    ...resolveTarget(row),
   }),
 
   validateChange: ({ row, previousRow }, { state }) =>

@@ -1,5 +1,5 @@
 import { getAnchorDay } from '../../../../rules/recurrence.ts';
-import { resolveAssigneeId } from '../assignee.ts';
+import { resolveAssigneeId, resolveTarget } from '../shared-fields.ts';
 import type { EntityRules } from '../entity-rules.ts';
 
 export const reminderRules: EntityRules<'reminder'> = {
@@ -10,7 +10,6 @@ export const reminderRules: EntityRules<'reminder'> = {
     ...row,
     anchorDay: row.nextDue === previousRow?.nextDue ? row.anchorDay : getAnchorDay(row.nextDue),
     assigneeId: resolveAssigneeId(state, row.assigneeId),
-    targetType: row.targetId === null ? 'none' : row.targetType,
-    targetId: row.targetType === 'none' ? null : row.targetId,
+    ...resolveTarget(row),
   }),
 };

@@ -1,4 +1,4 @@
-import { resolveAssigneeId } from '../assignee.ts';
+import { resolveAssigneeId } from '../shared-fields.ts';
 import type { EntityRules } from '../entity-rules.ts';
 
 const TICKET_KIND_BY_SCOPE_KIND = { property: 'work', support: 'support' } as const;
