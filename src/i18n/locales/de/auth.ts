@@ -1,1 +1,25 @@
-export const authMessages = {};
+export const authMessages = {
+  headline: 'Jede Tür, jedes Zertifikat.\nAn einem Ort.',
+  introduction: 'Die Brandschutzdokumentation für alle, die am Gebäude arbeiten. Mit und ohne Empfang.',
+  emailPlaceholder: 'name@firma.ch',
+  requestCode: 'Code senden',
+  newAccountHint: 'Neu hier? Mit dem Code entsteht Ihr Konto.',
+  codeTitle: 'Sie haben Post',
+  codeMessage: 'Wir haben einen Code an {{email}} gesendet. Er ist 10 Minuten gültig.',
+  codeLabel: 'Sechsstelliger Code',
+  codeIncomplete: 'Geben Sie alle sechs Ziffern ein.',
+  signIn: 'Anmelden',
+  resendCode: 'Neuen Code senden',
+  codeResent: 'Ein neuer Code ist unterwegs.',
+  nameTitle: 'Wie heissen Sie?',
+  nameMessage: 'Andere Mitglieder sehen den Namen bei Ihren Massnahmen, Kontrollen und Nachrichten.',
+  nameLabel: 'Ihr Name',
+  continue: 'Weiter',
+  sessionExpired: 'Melden Sie sich zum Synchronisieren erneut an. Alles auf diesem Telefon bleibt erhalten.',
+  switchTitle: 'Konto wechseln?',
+  switchMessage_one:
+    '{{count}} Änderung von {{email}} ist noch nicht auf dem Server. Die Anmeldung mit einer anderen Adresse löscht sie von diesem Telefon.',
+  switchMessage_other:
+    '{{count}} Änderungen von {{email}} sind noch nicht auf dem Server. Die Anmeldung mit einer anderen Adresse löscht sie von diesem Telefon.',
+  switchConfirm: 'Löschen und wechseln',
+};

@@ -1,1 +1,21 @@
-export const measuresMessages = {};
+export const measuresMessages = {
+  title: 'Massnahmen',
+  create: 'Neue Massnahme',
+  edit: 'Massnahme bearbeiten',
+  delete: 'Massnahme löschen',
+  count_one: '{{count}} Massnahme',
+  count_other: '{{count}} Massnahmen',
+  number: 'Nr. {{number}}',
+  allFloors: 'Alle Geschosse',
+  emptyTitle: 'Noch keine Massnahmen',
+  emptyMessage:
+    'Fotografieren Sie Abschottungen, Türen und Klappen, bevor sie verdeckt werden. Das geht auch ohne Empfang.',
+  emptyReadOnlyMessage: 'Massnahmen erscheinen hier, sobald die Fachleute sie erfassen.',
+  titlePlaceholder: 'Was wurde gemacht?',
+  saveAndAddNext: 'Speichern und weiter',
+  saved: '«{{title}}» ist gespeichert.',
+  draftRestored: 'Ihr Entwurf wurde wiederhergestellt.',
+  draftWaiting: 'Eine Massnahme ist noch nicht gespeichert.',
+  continueDraft: 'Fortsetzen',
+  recordedAt: 'Erfasst: {{time}}',
+};

@@ -1,1 +1,26 @@
-export const membersMessages = {};
+export const membersMessages = {
+  title: 'Mitglieder',
+  invite: 'Mitglied einladen',
+  sendInvitation: 'Einladung senden',
+  inviteHint: 'Die Person erhält eine E-Mail und sieht die Liegenschaft, sobald sie annimmt.',
+  active: 'Team',
+  invited: 'Eingeladen',
+  you: '{{name}} (Sie)',
+  formerMember: 'Ehemaliges Mitglied',
+  roleDescription: {
+    owner: 'Bearbeitet alles und bestimmt die Eigentümer',
+    manager: 'Bearbeitet alles und lädt Mitglieder ein',
+    trade: 'Erfasst Massnahmen, Dokumente und Kontrollen',
+    viewer: 'Liest alles und schreibt in Tickets',
+  },
+  remove: 'Mitglied entfernen',
+  withdraw: 'Einladung zurückziehen',
+  removeTitle: '{{name}} entfernen?',
+  removeMessage: 'Die Person verliert den Zugriff auf diese Liegenschaft. Ihre Einträge bleiben erhalten.',
+  leave: 'Liegenschaft verlassen',
+  leaveTitle: '«{{name}}» verlassen?',
+  leaveMessage: 'Für eine Rückkehr brauchen Sie eine neue Einladung. Ihre Einträge bleiben erhalten.',
+  lastOwnerTitle: 'Sie sind der einzige Eigentümer',
+  emptyTitle: 'Bisher nur Sie',
+  emptyMessage: 'Einladungen werden gesendet, sobald das Telefon eine Verbindung hat.',
+};

@@ -1,1 +1,18 @@
-export const propertiesMessages = {};
+export const propertiesMessages = {
+  title: 'Liegenschaften',
+  create: 'Neue Liegenschaft',
+  edit: 'Liegenschaft bearbeiten',
+  details: 'Angaben zur Liegenschaft',
+  emptyTitle: 'Noch keine Liegenschaften',
+  emptyMessage: 'Erfassen Sie Ihr erstes Gebäude, oder lassen Sie sich von der Verwaltung einladen.',
+  namePlaceholder: 'Haus A',
+  addressPlaceholder: 'Strasse, PLZ und Ort',
+  notesPlaceholder: 'Zugang, Kontakte und alles, was das Team wissen sollte',
+  delete: 'Liegenschaft löschen',
+  invitation: 'Einladung',
+  invitedBy: 'Von {{name}}',
+  accept: 'Annehmen',
+  decline: 'Ablehnen',
+  declineTitle: '«{{name}}» ablehnen?',
+  declineMessage: 'Um später beizutreten, brauchen Sie eine neue Einladung.',
+};

@@ -1,1 +1,25 @@
-export const authMessages = {};
+export const authMessages = {
+  headline: 'Every door, seal and certificate.\nIn one place.',
+  introduction: 'Fire protection records for everyone who works on a building, with or without signal.',
+  emailPlaceholder: 'name@company.ch',
+  requestCode: 'Send me a code',
+  newAccountHint: 'New here? The code creates your account.',
+  codeTitle: 'Check your e-mail',
+  codeMessage: 'We sent a code to {{email}}. It is valid for 10 minutes.',
+  codeLabel: 'Six-digit code',
+  codeIncomplete: 'Enter all six digits.',
+  signIn: 'Sign in',
+  resendCode: 'Send a new code',
+  codeResent: 'A new code is on its way.',
+  nameTitle: 'What is your name?',
+  nameMessage: 'Other members see it on your measures, checks and messages.',
+  nameLabel: 'Your name',
+  continue: 'Continue',
+  sessionExpired: 'Sign in again to sync. Everything on this phone is kept.',
+  switchTitle: 'Switch account?',
+  switchMessage_one:
+    '{{count}} change by {{email}} has not reached the server. Signing in with another address deletes it from this phone.',
+  switchMessage_other:
+    '{{count}} changes by {{email}} have not reached the server. Signing in with another address deletes them from this phone.',
+  switchConfirm: 'Delete and switch',
+};

@@ -1,1 +1,20 @@
-export const measuresMessages = {};
+export const measuresMessages = {
+  title: 'Measures',
+  create: 'New measure',
+  edit: 'Edit measure',
+  delete: 'Delete measure',
+  count_one: '{{count}} measure',
+  count_other: '{{count}} measures',
+  number: 'No. {{number}}',
+  allFloors: 'All floors',
+  emptyTitle: 'No measures yet',
+  emptyMessage: 'Photograph seals, doors and dampers before they are covered. It works without signal.',
+  emptyReadOnlyMessage: 'Measures appear here as the trades record them.',
+  titlePlaceholder: 'What was done?',
+  saveAndAddNext: 'Save and add next',
+  saved: '“{{title}}” is saved.',
+  draftRestored: 'Your unsaved draft is back.',
+  draftWaiting: 'You have an unsaved measure.',
+  continueDraft: 'Continue',
+  recordedAt: 'Recorded: {{time}}',
+};

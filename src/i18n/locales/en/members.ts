@@ -1,1 +1,26 @@
-export const membersMessages = {};
+export const membersMessages = {
+  title: 'Members',
+  invite: 'Invite member',
+  sendInvitation: 'Send invitation',
+  inviteHint: 'They get an e-mail, and see the property once they accept.',
+  active: 'Team',
+  invited: 'Invited',
+  you: '{{name}} (you)',
+  formerMember: 'Former member',
+  roleDescription: {
+    owner: 'Edits everything, and decides who owns the property',
+    manager: 'Edits everything and invites members',
+    trade: 'Records measures, documents and checks',
+    viewer: 'Reads everything and writes in tickets',
+  },
+  remove: 'Remove member',
+  withdraw: 'Withdraw invitation',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage: 'They lose access to this property. What they recorded stays.',
+  leave: 'Leave property',
+  leaveTitle: 'Leave “{{name}}”?',
+  leaveMessage: 'You need a new invitation to come back. What you recorded stays.',
+  lastOwnerTitle: 'You are the only owner',
+  emptyTitle: 'Only you so far',
+  emptyMessage: 'Invitations go out as soon as this phone has a connection.',
+};

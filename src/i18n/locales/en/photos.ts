@@ -1,1 +1,26 @@
-export const photosMessages = {};
+export const photosMessages = {
+  title: 'Photos',
+  camera: 'Camera',
+  gallery: 'Gallery',
+  take: 'Take photo',
+  light: 'Light',
+  open: 'Open photo {{number}}',
+  remove: 'Remove photo',
+  removeTitle: 'Remove this photo?',
+  cameraDeniedTitle: 'The camera is switched off',
+  cameraDeniedMessage:
+    'Allow Emberproof to use the camera in your phone’s settings, or pick photos from the gallery.',
+  cameraFailedTitle: 'The camera did not start',
+  cameraFailedMessage: 'Another app may be using it. You can pick photos from the gallery instead.',
+  pickFromGallery: 'Pick from gallery',
+  limitTitle: 'Too many photos',
+  limitMessage_one: 'There is room for {{count}} photo. The rest were not added.',
+  limitMessage_other: 'There is room for {{count}} photos. The rest were not added.',
+  notUploaded: 'Not uploaded yet',
+  notDownloaded: 'Needs a connection',
+  uploadFailed: 'Upload failed',
+  uploadFailedMessage_one: '{{count}} photo could not be uploaded. It is safe on this phone.',
+  uploadFailedMessage_other: '{{count}} photos could not be uploaded. They are safe on this phone.',
+  removeNewMessage: 'It has not been saved yet, so it cannot be brought back.',
+  removeSavedMessage: 'Once you save, it moves to Recently deleted.',
+};

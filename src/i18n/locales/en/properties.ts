@@ -1,1 +1,18 @@
-export const propertiesMessages = {};
+export const propertiesMessages = {
+  title: 'Properties',
+  create: 'New property',
+  edit: 'Edit property',
+  details: 'Property details',
+  emptyTitle: 'No properties yet',
+  emptyMessage: 'Add your first building, or ask its manager to invite this e-mail address.',
+  namePlaceholder: 'Block A',
+  addressPlaceholder: 'Street, postcode and town',
+  notesPlaceholder: 'Access, contacts, anything the team should know',
+  delete: 'Delete property',
+  invitation: 'Invitation',
+  invitedBy: 'From {{name}}',
+  accept: 'Accept',
+  decline: 'Decline',
+  declineTitle: 'Decline “{{name}}”?',
+  declineMessage: 'You need a new invitation to join later.',
+};

@@ -1,1 +1,21 @@
-export const measuresMessages = {};
+export const measuresMessages = {
+  title: 'Mesures',
+  create: 'Nouvelle mesure',
+  edit: 'Modifier la mesure',
+  delete: 'Supprimer la mesure',
+  count_one: '{{count}} mesure',
+  count_other: '{{count}} mesures',
+  number: 'N° {{number}}',
+  allFloors: 'Tous les étages',
+  emptyTitle: 'Aucune mesure',
+  emptyMessage:
+    'Photographiez obturations, portes et clapets avant qu’ils soient recouverts, même sans réseau.',
+  emptyReadOnlyMessage: 'Les mesures apparaîtront ici dès que les artisans les auront saisies.',
+  titlePlaceholder: 'Qu’a-t-on réalisé ?',
+  saveAndAddNext: 'Enregistrer et suivante',
+  saved: '« {{title}} » est enregistré.',
+  draftRestored: 'Votre brouillon a été restauré.',
+  draftWaiting: 'Une mesure n’est pas encore enregistrée.',
+  continueDraft: 'Continuer',
+  recordedAt: 'Saisie : {{time}}',
+};

@@ -1,1 +1,26 @@
-export const membersMessages = {};
+export const membersMessages = {
+  title: 'Membres',
+  invite: 'Inviter un membre',
+  sendInvitation: 'Envoyer l’invitation',
+  inviteHint: 'La personne reçoit un e-mail et voit l’immeuble dès qu’elle accepte.',
+  active: 'Équipe',
+  invited: 'Invités',
+  you: '{{name}} (vous)',
+  formerMember: 'Ancien membre',
+  roleDescription: {
+    owner: 'Modifie tout et désigne les propriétaires',
+    manager: 'Modifie tout et invite des membres',
+    trade: 'Saisit mesures, documents et contrôles',
+    viewer: 'Lit tout et écrit dans les tickets',
+  },
+  remove: 'Retirer le membre',
+  withdraw: 'Retirer l’invitation',
+  removeTitle: 'Retirer {{name}} ?',
+  removeMessage: 'Cette personne perd l’accès à l’immeuble. Ses saisies sont conservées.',
+  leave: 'Quitter l’immeuble',
+  leaveTitle: 'Quitter « {{name}} » ?',
+  leaveMessage: 'Il vous faudra une nouvelle invitation pour revenir. Vos saisies sont conservées.',
+  lastOwnerTitle: 'Vous êtes l’unique propriétaire',
+  emptyTitle: 'Vous seul pour l’instant',
+  emptyMessage: 'Les invitations partiront dès que ce téléphone sera connecté.',
+};

@@ -1,1 +1,26 @@
-export const photosMessages = {};
+export const photosMessages = {
+  title: 'Photos',
+  camera: 'Caméra',
+  gallery: 'Galerie',
+  take: 'Prendre une photo',
+  light: 'Lampe',
+  open: 'Ouvrir la photo {{number}}',
+  remove: 'Retirer la photo',
+  removeTitle: 'Retirer cette photo ?',
+  cameraDeniedTitle: 'Caméra non autorisée',
+  cameraDeniedMessage:
+    'Autorisez la caméra pour Emberproof dans les réglages ou choisissez des photos dans la galerie.',
+  cameraFailedTitle: 'La caméra n’a pas démarré',
+  cameraFailedMessage: 'Une autre app l’utilise peut-être. Vous pouvez choisir des photos dans la galerie.',
+  pickFromGallery: 'Choisir dans la galerie',
+  limitTitle: 'Trop de photos',
+  limitMessage_one: 'Il y a de la place pour {{count}} photo. Les autres n’ont pas été ajoutées.',
+  limitMessage_other: 'Il y a de la place pour {{count}} photos. Les autres n’ont pas été ajoutées.',
+  notUploaded: 'Pas encore envoyée',
+  notDownloaded: 'Connexion nécessaire',
+  uploadFailed: 'Échec de l’envoi',
+  uploadFailedMessage_one: '{{count}} photo n’a pas pu être envoyée. Elle reste sur ce téléphone.',
+  uploadFailedMessage_other: '{{count}} photos n’ont pas pu être envoyées. Elles restent sur ce téléphone.',
+  removeNewMessage: 'Elle n’est pas encore enregistrée et ne pourra pas être récupérée.',
+  removeSavedMessage: 'Après l’enregistrement, elle passe sous « Supprimés récemment ».',
+};

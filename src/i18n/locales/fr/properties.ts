@@ -1,1 +1,18 @@
-export const propertiesMessages = {};
+export const propertiesMessages = {
+  title: 'Immeubles',
+  create: 'Nouvel immeuble',
+  edit: 'Modifier l’immeuble',
+  details: 'Détails de l’immeuble',
+  emptyTitle: 'Aucun immeuble',
+  emptyMessage: 'Ajoutez votre premier bâtiment ou demandez à sa gérance d’inviter cette adresse e-mail.',
+  namePlaceholder: 'Bâtiment A',
+  addressPlaceholder: 'Rue, NPA et localité',
+  notesPlaceholder: 'Accès, contacts, tout ce que l’équipe doit savoir',
+  delete: 'Supprimer l’immeuble',
+  invitation: 'Invitation',
+  invitedBy: 'De {{name}}',
+  accept: 'Accepter',
+  decline: 'Refuser',
+  declineTitle: 'Refuser « {{name}} » ?',
+  declineMessage: 'Il vous faudra une nouvelle invitation pour y accéder.',
+};

@@ -1,1 +1,25 @@
-export const authMessages = {};
+export const authMessages = {
+  headline: 'Ogni porta, ogni certificato.\nIn un unico posto.',
+  introduction: 'La documentazione antincendio per chiunque lavori in un edificio, con o senza campo.',
+  emailPlaceholder: 'nome@azienda.ch',
+  requestCode: 'Inviami un codice',
+  newAccountHint: 'Prima volta? Il codice crea il suo account.',
+  codeTitle: 'Controlli l’e-mail',
+  codeMessage: 'Abbiamo inviato un codice a {{email}}. È valido per 10 minuti.',
+  codeLabel: 'Codice a sei cifre',
+  codeIncomplete: 'Inserisca tutte e sei le cifre.',
+  signIn: 'Accedi',
+  resendCode: 'Invia un nuovo codice',
+  codeResent: 'Un nuovo codice è in arrivo.',
+  nameTitle: 'Come si chiama?',
+  nameMessage: 'Gli altri membri lo vedranno su misure, controlli e messaggi.',
+  nameLabel: 'Il suo nome',
+  continue: 'Continua',
+  sessionExpired: 'Acceda di nuovo per sincronizzare. Tutto resta su questo telefono.',
+  switchTitle: 'Cambiare account?',
+  switchMessage_one:
+    '{{count}} modifica di {{email}} non ha raggiunto il server. L’accesso con un altro indirizzo la elimina da questo telefono.',
+  switchMessage_other:
+    '{{count}} modifiche di {{email}} non hanno raggiunto il server. L’accesso con un altro indirizzo le elimina da questo telefono.',
+  switchConfirm: 'Elimina e cambia',
+};

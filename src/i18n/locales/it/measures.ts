@@ -1,1 +1,20 @@
-export const measuresMessages = {};
+export const measuresMessages = {
+  title: 'Misure',
+  create: 'Nuova misura',
+  edit: 'Modifica misura',
+  delete: 'Elimina misura',
+  count_one: '{{count}} misura',
+  count_other: '{{count}} misure',
+  number: 'N. {{number}}',
+  allFloors: 'Tutti i piani',
+  emptyTitle: 'Ancora nessuna misura',
+  emptyMessage: 'Fotografi sbarramenti, porte e serrande prima che vengano coperti, anche senza campo.',
+  emptyReadOnlyMessage: 'Le misure appariranno qui quando gli artigiani le registreranno.',
+  titlePlaceholder: 'Che cosa è stato fatto?',
+  saveAndAddNext: 'Salva e continua',
+  saved: '«{{title}}» è stato salvato.',
+  draftRestored: 'La bozza è stata ripristinata.',
+  draftWaiting: 'Una misura non è ancora salvata.',
+  continueDraft: 'Continua',
+  recordedAt: 'Registrata: {{time}}',
+};

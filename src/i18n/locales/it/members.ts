@@ -1,1 +1,26 @@
-export const membersMessages = {};
+export const membersMessages = {
+  title: 'Membri',
+  invite: 'Invita un membro',
+  sendInvitation: 'Invia l’invito',
+  inviteHint: 'La persona riceve un’e-mail e vede l’immobile dopo aver accettato.',
+  active: 'Team',
+  invited: 'Invitati',
+  you: '{{name}} (lei)',
+  formerMember: 'Ex membro',
+  roleDescription: {
+    owner: 'Modifica tutto e nomina i proprietari',
+    manager: 'Modifica tutto e invita i membri',
+    trade: 'Registra misure, documenti e controlli',
+    viewer: 'Legge tutto e scrive nei ticket',
+  },
+  remove: 'Rimuovi membro',
+  withdraw: 'Ritira l’invito',
+  removeTitle: 'Rimuovere {{name}}?',
+  removeMessage: 'La persona perde l’accesso all’immobile. Ciò che ha registrato resta.',
+  leave: 'Lascia l’immobile',
+  leaveTitle: 'Lasciare «{{name}}»?',
+  leaveMessage: 'Per tornare servirà un nuovo invito. Ciò che ha registrato resta.',
+  lastOwnerTitle: 'Lei è l’unico proprietario',
+  emptyTitle: 'Per ora solo lei',
+  emptyMessage: 'Gli inviti partiranno appena il telefono sarà connesso.',
+};

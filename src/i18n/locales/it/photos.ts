@@ -1,1 +1,26 @@
-export const photosMessages = {};
+export const photosMessages = {
+  title: 'Foto',
+  camera: 'Fotocamera',
+  gallery: 'Galleria',
+  take: 'Scatta una foto',
+  light: 'Luce',
+  open: 'Apri la foto {{number}}',
+  remove: 'Rimuovi foto',
+  removeTitle: 'Rimuovere questa foto?',
+  cameraDeniedTitle: 'Fotocamera non autorizzata',
+  cameraDeniedMessage:
+    'Consenta a Emberproof di usare la fotocamera nelle impostazioni o scelga le foto dalla galleria.',
+  cameraFailedTitle: 'La fotocamera non si avvia',
+  cameraFailedMessage: 'Forse la sta usando un’altra app. Può scegliere le foto dalla galleria.',
+  pickFromGallery: 'Scegli dalla galleria',
+  limitTitle: 'Troppe foto',
+  limitMessage_one: 'C’è spazio per {{count}} foto. Le altre non sono state aggiunte.',
+  limitMessage_other: 'C’è spazio per {{count}} foto. Le altre non sono state aggiunte.',
+  notUploaded: 'Non ancora caricata',
+  notDownloaded: 'Serve una connessione',
+  uploadFailed: 'Caricamento non riuscito',
+  uploadFailedMessage_one: '{{count}} foto non è stata caricata. Resta su questo telefono.',
+  uploadFailedMessage_other: '{{count}} foto non sono state caricate. Restano su questo telefono.',
+  removeNewMessage: 'Non è ancora stata salvata e non potrà essere recuperata.',
+  removeSavedMessage: 'Dopo il salvataggio passerà in «Eliminati di recente».',
+};

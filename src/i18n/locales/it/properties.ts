@@ -1,1 +1,18 @@
-export const propertiesMessages = {};
+export const propertiesMessages = {
+  title: 'Immobili',
+  create: 'Nuovo immobile',
+  edit: 'Modifica immobile',
+  details: 'Dettagli dell’immobile',
+  emptyTitle: 'Ancora nessun immobile',
+  emptyMessage: 'Aggiunga il primo edificio o chieda al gestore di invitare questo indirizzo e-mail.',
+  namePlaceholder: 'Stabile A',
+  addressPlaceholder: 'Via, NPA e località',
+  notesPlaceholder: 'Accesso, contatti, tutto ciò che il team deve sapere',
+  delete: 'Elimina immobile',
+  invitation: 'Invito',
+  invitedBy: 'Da {{name}}',
+  accept: 'Accetta',
+  decline: 'Rifiuta',
+  declineTitle: 'Rifiutare «{{name}}»?',
+  declineMessage: 'Per partecipare in seguito servirà un nuovo invito.',
+};
