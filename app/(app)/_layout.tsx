@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { CurrentUserContext, useSession } from '@/src/hooks/useSession';
+
+// A boundary below the root keeps the sync engine running when a screen crashes.
+export { CrashScreen as ErrorBoundary } from '@/src/components/layout/CrashScreen';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function SignedInLayout(): ReactElement | null {
+  const { user } = useSession();
+  if (!user) {
+    return null;
+  }
+  return (
+    <CurrentUserContext value={user}>
+      <Portal.Host>
+        <Stack screenOptions={{ headerShown: false }} />
+      </Portal.Host>
+    </CurrentUserContext>
+  );
+}

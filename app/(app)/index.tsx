@@ -1,0 +1,1 @@
+export { PropertyListScreen as default } from '@/src/components/properties/PropertyListScreen';

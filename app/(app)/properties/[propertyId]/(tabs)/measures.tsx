@@ -1,0 +1,1 @@
+export { MeasureListScreen as default } from '@/src/components/measures/MeasureListScreen';

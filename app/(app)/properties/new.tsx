@@ -1,0 +1,1 @@
+export { PropertyForm as default } from '@/src/components/properties/PropertyForm';

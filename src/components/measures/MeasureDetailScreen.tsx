@@ -1,0 +1,121 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { canDeleteRecord, canEditRecord } from '@/server/src/rules/permissions';
+import type { MeasureWithPhotos } from '@/src/database/repositories/measures';
+import { getEditPath } from '@/src/domain/routes';
+import { useBottomInset } from '@/src/hooks/useBottomInset';
+import { useDeleteAction } from '@/src/hooks/useDeleteAction';
+import { useMemberNames } from '@/src/hooks/useMemberships';
+import { useCurrentProperty } from '@/src/hooks/useProperties';
+import { joinDetails } from '@/src/i18n/format';
+import { colorTokens, getTint, spacingScale } from '@/src/theme/tokens';
+
+import { MeasureBadges } from './MeasureBadges';
+import { MeasureDraftNotice } from './MeasureDraftNotice';
+import { MeasureFacts } from './MeasureFacts';
+import { navigateBack } from '../layout/navigate-back';
+import { PageHeader } from '../layout/PageHeader';
+import { ScreenContainer } from '../layout/ScreenContainer';
+import { PhotoCarousel } from '../photos/PhotoCarousel';
+import { UploadFailureNotice } from '../photos/UploadFailureNotice';
+import { RecordHeading } from '../records/RecordHeading';
+import { CircleButton } from '../ui/CircleButton';
+import { MenuButton } from '../ui/MenuButton';
+
+type Props = { measure: MeasureWithPhotos };
+
+export function MeasureDetailScreen({ measure }: Props): ReactElement {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const { property, actor } = useCurrentProperty();
+  const getMemberName = useMemberNames(property.id);
+  const deleteMeasure = useDeleteAction({
+    entity: 'measure',
+    record: measure,
+    name: measure.title,
+    onDeleted: navigateBack,
+  });
+  const canEdit = canEditRecord(actor, 'measure', measure);
+  const hasPhotos = measure.photos.length > 0;
+
+  function openEditor(): void {
+    router.navigate(getEditPath(property.id, 'measure', measure.id));
+  }
+
+  const fill = hasPhotos ? 'scrim' : undefined;
+  const header = (
+    <PageHeader
+      leading={<CircleButton icon="arrow-left" label={t('common.back')} fill={fill} onPress={navigateBack} />}
+      actions={
+        <>
+          {canEdit && (
+            <CircleButton icon="edit-2" label={t('measures.edit')} fill={fill} onPress={openEditor} />
+          )}
+          <MenuButton
+            title={measure.title}
+            fill={fill}
+            actions={[
+              canDeleteRecord(actor, 'measure', measure) && {
+                label: t('measures.delete'),
+                icon: 'trash-2',
+                isDestructive: true,
+                onPress: deleteMeasure.run,
+              },
+            ]}
+          />
+        </>
+      }
+    />
+  );
+
+  return (
+    <ScreenContainer>
+      {hasPhotos ? (
+        <LinearGradient
+          colors={[colorTokens.scrim, getTint(colorTokens.page, 0)]}
+          style={styles.floatingHeader}
+        >
+          {header}
+        </LinearGradient>
+      ) : (
+        header
+      )}
+      <ScrollView
+        style={hasPhotos && styles.plainBackground}
+        contentContainerStyle={{ paddingBottom: bottomInset + spacingScale.lg }}
+      >
+        {hasPhotos && (
+          <PhotoCarousel
+            photos={measure.photos}
+            getAuthorName={getMemberName}
+            badges={<MeasureBadges measure={measure} />}
+          />
+        )}
+        <View style={styles.content}>
+          <RecordHeading
+            overline={joinDetails(
+              measure.measureNumber !== null && t('measures.number', { number: measure.measureNumber }),
+              t(`terms.trade.${measure.trade}`),
+            )}
+            title={measure.title}
+            description={measure.description}
+          />
+          {!hasPhotos && <MeasureBadges measure={measure} />}
+          {canEdit && <MeasureDraftNotice measureId={measure.id} onContinue={openEditor} />}
+          <UploadFailureNotice photos={measure.photos} />
+          <MeasureFacts measure={measure} authorName={getMemberName(measure.authorId)} />
+        </View>
+      </ScrollView>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  plainBackground: { backgroundColor: colorTokens.page },
+  content: { gap: spacingScale.md, paddingHorizontal: spacingScale.page, paddingTop: spacingScale.xs },
+});

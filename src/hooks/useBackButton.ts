@@ -1,0 +1,18 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Replaces the effect of Android's back button while the calling component is mounted. */
+export function useBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(() => {
+    onPress();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
+    return () => subscription.remove();
+  }, []);
+}
