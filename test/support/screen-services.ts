@@ -1,0 +1,4 @@
+/** Returns stand-ins for the members of `AppServices` that are not `SyncServices`. */
+export function createScreenServices() {
+  return {};
+}
