@@ -52,6 +52,8 @@ async function runDevelopmentEnvironment(): Promise<void> {
     await seedDemoData(backend);
     printStartupSummary(backend, `http://localhost:${metroPort}`);
     const stopPrintingMails = await printIncomingMails(backend.inboxUrl);
+    // Ctrl+C also reaches the inbox process, which may exit before Metro.
+    process.once('SIGINT', stopPrintingMails);
     await runMetroUntilExit(backend, metroPort).finally(stopPrintingMails);
   } finally {
     await backend.close();
