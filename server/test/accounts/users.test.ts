@@ -109,16 +109,23 @@ describe('DELETE /users/me', () => {
   it('leaves the e-mail address in no table', async () => {
     const { user } = await createMember(context, await createPropertyOwner(context), { role: 'viewer' });
     await createRecord(await createPropertyOwner(context), 'membership', { email: user.email });
-    await createRecord(createSyncClient(context, user, user.id), 'ticket', {
-      kind: 'support',
-      description: `Please write to ${user.email}`,
-    });
     await auth.requestCode(user.email);
     expect(await listTablesContaining(user.email)).toContain('users');
 
     await auth.deleteAccount(user);
 
     expect(await listTablesContaining(user.email)).toEqual([]);
+  });
+
+  it("deletes the user's support chat", async () => {
+    const user = await createUser(context);
+    const client = createSyncClient(context, user, user.id);
+    const ticket = await createRecord(client, 'ticket', { kind: 'support' });
+    await createRecord(client, 'message', { ticketId: ticket.id, body: 'Private question' });
+
+    await auth.deleteAccount(user);
+
+    expect(await listTablesContaining('Private question')).toEqual([]);
   });
 
   it('gives the address a new account on its next sign-in', async () => {

@@ -7,6 +7,7 @@ import type { AppContext } from '../../context.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
 import { sessions, users } from '../../database/schema/accounts.ts';
 import { scopes } from '../../database/schema/scopes.ts';
+import { deleteQueuedMails } from '../../jobs/mail-queue.ts';
 import type { User } from '../auth/authenticate.ts';
 import { deleteScope } from '../sync/delete-scope.ts';
 import { endUserMemberships, updateMembershipNames } from '../sync/user-memberships.ts';
@@ -46,6 +47,7 @@ export async function deleteAccount(context: AppContext, user: User): Promise<vo
   const { database, events } = context;
   await endUserMemberships(context, user);
   await deleteScope(context, user.id);
+  await deleteQueuedMails(database, user.email);
 
   const userSessions = await database.select().from(sessions).where(eq(sessions.userId, user.id));
   await database.delete(users).where(eq(users.id, user.id));
