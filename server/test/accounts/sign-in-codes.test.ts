@@ -51,13 +51,13 @@ describe('POST /auth/code/request', () => {
     expect(context.sentMails.at(-1).subject).toContain('Anmeldecode');
   });
 
-  it('returns rate_limited for the 11th request for an address within an hour', async () => {
+  it('returns too_many_attempts for the 11th request for an address within an hour', async () => {
     const email = generateEmail();
     await sendConcurrently(10, () => auth.requestCode(email));
 
     const response = await auth.requestCode(email);
 
-    expect(response.json().code).toBe('rate_limited');
+    expect(response.json().code).toBe('too_many_attempts');
   });
 
   it('accepts requests for a limited address after an hour', async () => {
@@ -81,7 +81,7 @@ describe('POST /auth/code/request', () => {
     expect(response.statusCode).toBe(204);
   });
 
-  it('returns rate_limited after 15 failed attempts across codes', async () => {
+  it('returns too_many_attempts after 15 failed attempts across codes', async () => {
     const email = generateEmail();
     await exhaustCode(email);
     await exhaustCode(email);
@@ -89,7 +89,7 @@ describe('POST /auth/code/request', () => {
 
     const response = await auth.requestCode(email);
 
-    expect(response.json().code).toBe('rate_limited');
+    expect(response.json().code).toBe('too_many_attempts');
   });
 
   it('stores neither the code nor the address', async () => {
@@ -166,13 +166,13 @@ describe('POST /auth/code/verify', () => {
     expect(responses.map((response) => response.statusCode).toSorted()).toEqual([200, 401, 401]);
   });
 
-  it('returns too_many_attempts for the correct code after 5 concurrent failed attempts', async () => {
+  it('returns invalid_code for the correct code after 5 concurrent failed attempts', async () => {
     const email = generateEmail();
     const code = await exhaustCode(email);
 
     const response = await auth.verifyCode(email, code);
 
-    expect(response.json().code).toBe('too_many_attempts');
+    expect(response.json().code).toBe('invalid_code');
   });
 
   it('accepts a new code after the previous one was locked', async () => {

@@ -32,7 +32,10 @@ function hashCode(config: Config, email: string, code: string): string {
 }
 
 function createWindowLimitError(): ApiError {
-  return new ApiError('rate_limited', `email has reached its sign-in limit for ${WINDOW_MINUTES} minutes`);
+  return new ApiError(
+    'too_many_attempts',
+    `email has reached its sign-in limit for ${WINDOW_MINUTES} minutes`,
+  );
 }
 
 /** Replaces the previous code of the address. */
@@ -98,7 +101,7 @@ function assertAttemptAllowed({ attemptCount, windowAttemptCount }: SignInCode):
     throw createWindowLimitError();
   }
   if (attemptCount >= MAX_ATTEMPTS_PER_CODE) {
-    throw new ApiError('too_many_attempts', `code is locked after ${MAX_ATTEMPTS_PER_CODE} failed attempts`);
+    throw new ApiError('invalid_code', `code is locked after ${MAX_ATTEMPTS_PER_CODE} failed attempts`);
   }
 }
 

@@ -18,5 +18,5 @@ export const mail: typeof englishMail = {
     summary: '{{authorName}} bittet um Hilfe: {{title}}',
     instructions: 'Zum Antworten öffnen Sie «Hilfe» in der Emberproof-App.',
   },
-  roles: { owner: 'Eigentümerschaft', manager: 'Verwaltung', trade: 'Fachperson', viewer: 'Lesezugriff' },
+  roles: { owner: 'Eigentümer', manager: 'Verwaltung', trade: 'Fachperson', viewer: 'Einsicht' },
 };

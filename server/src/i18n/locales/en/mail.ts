@@ -15,5 +15,5 @@ export const mail = {
     summary: '{{authorName}} has asked for help: {{title}}',
     instructions: 'To answer, open Help in the Emberproof app.',
   },
-  roles: { owner: 'Owner', manager: 'Manager', trade: 'Trade member', viewer: 'Viewer' },
+  roles: { owner: 'Owner', manager: 'Manager', trade: 'Trade', viewer: 'Viewer' },
 };

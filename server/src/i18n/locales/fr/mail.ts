@@ -18,5 +18,5 @@ export const mail: typeof englishMail = {
     summary: '{{authorName}} demande de l’aide : {{title}}',
     instructions: 'Pour répondre, ouvrez « Aide » dans l’app Emberproof.',
   },
-  roles: { owner: 'Propriétaire', manager: 'Gérance', trade: 'Corps de métier', viewer: 'Lecture seule' },
+  roles: { owner: 'Propriétaire', manager: 'Gérance', trade: 'Artisan', viewer: 'Lecteur' },
 };

@@ -18,5 +18,5 @@ export const mail: typeof englishMail = {
     summary: '{{authorName}} chiede aiuto: {{title}}',
     instructions: 'Per rispondere, apra «Aiuto» nell’app Emberproof.',
   },
-  roles: { owner: 'Proprietario', manager: 'Amministrazione', trade: 'Artigiano', viewer: 'Sola lettura' },
+  roles: { owner: 'Proprietario', manager: 'Gestore', trade: 'Artigiano', viewer: 'Lettore' },
 };
