@@ -14,7 +14,7 @@ import type {
 } from '@/src/api/generated/types.gen';
 import { writeStoredTokens } from '@/src/api/stored-tokens';
 import { clearDatabase } from '@/src/database/clear-database';
-import { saveStoredUser } from '@/src/database/repositories/stored-user';
+import { findStoredUser, saveStoredUser } from '@/src/database/repositories/stored-user';
 import { getSyncCounts } from '@/src/database/repositories/sync-counts';
 import { loadSyncStatus } from '@/src/sync/sync-status';
 
@@ -38,13 +38,14 @@ export async function countUnsavedChanges({ database }: AppRuntime): Promise<Uns
 async function clearAccountData(runtime: AppRuntime): Promise<void> {
   const { services, database, sessionStore, syncStatusStore, syncEngine } = runtime;
   await syncEngine.stop();
-  await clearDatabase(database);
   await services.tokenStorage.deleteValue();
+  // Without a user, `writeChanges` throws, so nothing is written after the database is cleared.
+  sessionStore.setState({ status: 'signedOut', user: null });
+  await clearDatabase(database);
   await services.fileStorage.deleteAllFiles();
   await services.clearImageCache();
   await loadSyncStatus(runtime);
   syncStatusStore.setState({ errorCode: null });
-  sessionStore.setState({ status: 'signedOut', user: null });
 }
 
 /**
@@ -57,7 +58,7 @@ export async function completeSignIn(
   confirmAccountSwitch: AccountSwitchConfirmation,
 ): Promise<boolean> {
   const { services, database, apiClient, sessionStore, syncEngine } = runtime;
-  const previousUser = sessionStore.getState().user;
+  const previousUser = await findStoredUser(database);
   if (previousUser && previousUser.email !== user.email) {
     const counts = await countUnsavedChanges(runtime);
     if (counts.unsyncedCount + counts.rejectedCount > 0 && !(await confirmAccountSwitch(counts))) {

@@ -13,20 +13,29 @@ export function isInList(column: SQLiteColumn, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Inserts `rows` in order, replacing rows with the same key. A missing field takes its column's default. */
+/**
+ * Inserts `rows` in order, replacing rows with the same key. A missing field takes its column's default.
+ * `getComputedFields` adds fields to a row without the cost of copying it.
+ */
 export async function replaceRows(
   executor: QueryExecutor,
   table: SQLiteTable,
   rows: readonly FieldValues[],
+  getComputedFields: (row: FieldValues) => FieldValues = () => ({}),
 ): Promise<void> {
   if (rows.length === 0) {
     return;
   }
   const fields = Object.keys(getTableColumns(table));
+  const valueArrays = rows.map((row) => {
+    const computedFields = getComputedFields(row);
+    return fields.map((field) => computedFields[field] ?? row[field]);
+  });
   const columnList = sql.raw(fields.map((field) => `"${toSnakeCase(field)}"`).join());
-  const valueList = sql.raw(fields.map((_field, index) => `value ->> ${index}`).join());
-  const rowsJson = JSON.stringify(rows.map((row) => fields.map((field) => row[field])));
-  await executor.run(
-    sql`insert or replace into ${table} (${columnList}) select ${valueList} from json_each(${rowsJson})`,
-  );
+  const valueList = sql.raw(fields.map((_field, index) => `value ->> '$[${index}]'`).join());
+  // Materializing each row as JSONB halves the time, because SQLite then reads its JSON text only once.
+  await executor.run(sql`
+    insert or replace into ${table} (${columnList})
+    with parsed as materialized (select jsonb(value) as value from json_each(${JSON.stringify(valueArrays)}))
+    select ${valueList} from parsed`);
 }

@@ -47,8 +47,9 @@ export function saveRecordRows(
   entity: Entity,
   records: SyncRecord[],
 ): Promise<void> {
-  const rows = records.map((record) => ({ ...record, ...getDerivedColumns(entity, record) }));
-  return replaceRows(executor, tablesByEntity[entity], rows);
+  return replaceRows(executor, tablesByEntity[entity], records, (record) =>
+    getDerivedColumns(entity, record),
+  );
 }
 
 export async function deleteRecordRows(
