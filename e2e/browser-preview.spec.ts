@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 const SECOND_TAB_MESSAGE = 'Emberproof is open in another tab';
 
 async function openSecondTab(firstTab) {
-  await expect(firstTab.locator('#root')).not.toBeEmpty();
+  await expect(firstTab.getByTestId('email-input')).toBeVisible();
   const secondTab = await firstTab.context().newPage();
   await secondTab.goto('/');
   return secondTab;
@@ -31,6 +31,6 @@ test('opens the app in the second tab once the first closes', async ({ openDevic
 
   await page.close();
 
-  await expect(secondTab.locator('#root')).not.toBeEmpty();
+  await expect(secondTab.getByTestId('email-input')).toBeVisible();
   await expect(secondTab.getByText(SECOND_TAB_MESSAGE)).toBeHidden();
 });
