@@ -1,0 +1,82 @@
+import { and, count, desc, eq, getTableColumns, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+
+import { getReminderStatus, type ReminderCounts } from '@/src/domain/reminder-status';
+
+import type { QueryExecutor } from '../local-database';
+import { deriveNextDueColumn } from './reminder-schedules';
+import { components, doors, inspections, reminders, type RowByEntity } from '../schema/records';
+
+/** `nextDue` includes the effect of unsynced inspections. `targetLabel` is null without a target, or a deleted one. */
+export type ReminderDetails = RowByEntity['reminder'] & { targetLabel: string | null };
+
+/** A missing field does not filter. */
+export type ReminderFilter = { propertyIds: string[]; id?: string; assigneeId?: string; targetId?: string };
+
+/** The tables that the queries in this file read. */
+export const REMINDER_TABLES = [reminders, inspections, doors, components];
+
+function buildFilterCondition({ propertyIds, id, assigneeId, targetId }: ReminderFilter): SQL | undefined {
+  return and(
+    inArray(reminders.propertyId, propertyIds),
+    isNull(reminders.deletedAt),
+    id ? eq(reminders.id, id) : undefined,
+    assigneeId ? eq(reminders.assigneeId, assigneeId) : undefined,
+    targetId ? eq(reminders.targetId, targetId) : undefined,
+  );
+}
+
+/** Returns the earliest due date first, and paused reminders last. */
+export async function listReminders(
+  executor: QueryExecutor,
+  filter: ReminderFilter,
+  limit?: number,
+): Promise<ReminderDetails[]> {
+  const nextDue = await deriveNextDueColumn(executor, filter.propertyIds);
+  const query = executor
+    .select({
+      ...getTableColumns(reminders),
+      nextDue,
+      targetLabel: sql<string | null>`coalesce(${doors.label}, ${components.name})`,
+    })
+    .from(reminders)
+    .leftJoin(doors, and(eq(doors.id, reminders.targetId), isNull(doors.deletedAt)))
+    .leftJoin(components, and(eq(components.id, reminders.targetId), isNull(components.deletedAt)))
+    .where(buildFilterCondition(filter))
+    .orderBy(
+      desc(reminders.active),
+      nextDue,
+      reminders.title,
+      doors.sortKey,
+      components.sortKey,
+      reminders.id,
+    );
+  return limit === undefined ? query : query.limit(limit);
+}
+
+export async function findReminder(
+  executor: QueryExecutor,
+  propertyId: string,
+  reminderId: string,
+): Promise<ReminderDetails | null> {
+  const [reminder] = await listReminders(executor, { propertyIds: [propertyId], id: reminderId });
+  return reminder ?? null;
+}
+
+export async function countReminders(
+  executor: QueryExecutor,
+  filter: ReminderFilter,
+  today: string,
+): Promise<ReminderCounts> {
+  const nextDue = await deriveNextDueColumn(executor, filter.propertyIds);
+  const groups = await executor
+    .select({ active: reminders.active, nextDue, reminderCount: count() })
+    .from(reminders)
+    .where(buildFilterCondition(filter))
+    .groupBy(reminders.active, nextDue);
+
+  const counts = { overdue: 0, due: 0, upcoming: 0, paused: 0 };
+  for (const group of groups) {
+    counts[getReminderStatus(group, today)] += group.reminderCount;
+  }
+  return counts;
+}
