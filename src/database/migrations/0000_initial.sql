@@ -1,3 +1,8 @@
+CREATE TABLE `chat_read_marks` (
+	`ticket_id` text PRIMARY KEY NOT NULL,
+	`message_seq` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `device_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL

@@ -1,1 +1,10 @@
-export const ticketsMessages = {};
+export const ticketsMessages = {
+  create: 'New ticket',
+  unassigned: 'Not assigned',
+  showMore: 'Show more tickets',
+  priority: {
+    low: 'Low priority',
+    normal: 'Normal priority',
+    high: 'High priority',
+  },
+};

@@ -1,0 +1,40 @@
+import type { Ticket, TicketPayload } from '@/src/api/generated/types.gen';
+
+import { getCreatePath, getRecordPath } from './routes';
+
+export type TicketState = Ticket['state'];
+export type TicketLinkType = NonNullable<Ticket['linkedType']>;
+export type TicketLinkFields = Pick<Ticket, 'linkedType' | 'linkedId'>;
+
+/** The states that count as an open ticket. */
+export const UNRESOLVED_STATES: readonly TicketState[] = ['open', 'in_progress'];
+
+export const HELP_PATH = '/help';
+
+export const NEW_TICKET_VALUES: TicketPayload = {
+  kind: 'work',
+  title: '',
+  description: '',
+  priority: 'normal',
+  state: 'open',
+  assigneeId: null,
+  linkedType: null,
+  linkedId: null,
+};
+
+export function isUnresolved({ state }: Pick<Ticket, 'state'>): boolean {
+  return UNRESOLVED_STATES.includes(state);
+}
+
+/** A support ticket has no `propertyId`, and its screens are under `HELP_PATH`. */
+export function getTicketPath({ id, propertyId }: Pick<Ticket, 'id' | 'propertyId'>): string {
+  return propertyId === null ? `${HELP_PATH}/${id}` : getRecordPath(propertyId, 'ticket', id);
+}
+
+export function getLinkedTicketCreatePath(
+  propertyId: string,
+  linkedType: TicketLinkType,
+  linkedId: string,
+): string {
+  return `${getCreatePath(propertyId, 'ticket')}?linkedType=${linkedType}&linkedId=${linkedId}`;
+}
