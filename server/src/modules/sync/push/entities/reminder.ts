@@ -1,6 +1,6 @@
 import { getAnchorDay } from '../../../../rules/recurrence.ts';
-import { resolveAssigneeId, resolveTarget } from '../shared-fields.ts';
 import type { EntityRules } from '../entity-rules.ts';
+import { resolveAssigneeId, resolveTarget } from '../shared-fields.ts';
 
 export const reminderRules: EntityRules<'reminder'> = {
   getDefaults: () => ({ targetType: 'none', targetId: null, assigneeId: null, active: true, checklist: [] }),

@@ -1,5 +1,5 @@
-import { resolveAssigneeId } from '../shared-fields.ts';
 import type { EntityRules } from '../entity-rules.ts';
+import { resolveAssigneeId } from '../shared-fields.ts';
 
 const TICKET_KIND_BY_SCOPE_KIND = { property: 'work', support: 'support' } as const;
 
