@@ -1,7 +1,8 @@
 import type { AppServices } from '@/src/services/app-services';
 
+import { browserSharing } from './sharing';
 import { createBrowserSyncServices } from './sync-services';
 
 export function createBrowserServices(apiUrl: string): AppServices {
-  return { ...createBrowserSyncServices(apiUrl) };
+  return { ...createBrowserSyncServices(apiUrl), sharing: browserSharing };
 }

@@ -1,4 +1,5 @@
+import type { SharingService } from './sharing';
 import type { SyncServices } from './sync-services';
 
 /** The device capabilities that an entry point passes to `registerApp`. */
-export type AppServices = SyncServices;
+export type AppServices = SyncServices & { sharing: SharingService };

@@ -1,4 +1,6 @@
+import { createFakeSharing } from './fake-sharing';
+
 /** Returns stand-ins for the members of `AppServices` that are not `SyncServices`. */
 export function createScreenServices() {
-  return {};
+  return { sharing: createFakeSharing() };
 }

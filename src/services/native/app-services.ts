@@ -1,6 +1,7 @@
 import type { AppServices } from '../app-services';
+import { nativeSharing } from './sharing';
 import { createNativeSyncServices } from './sync-services';
 
 export function createNativeServices(apiUrl: string): AppServices {
-  return { ...createNativeSyncServices(apiUrl) };
+  return { ...createNativeSyncServices(apiUrl), sharing: nativeSharing };
 }
