@@ -13,9 +13,17 @@ type Props = {
   icon?: IconName;
   illustration?: ReactNode;
   action?: { label: string; icon?: IconName; variant?: 'primary' | 'secondary'; onPress: () => void };
+  secondaryAction?: { label: string; icon: IconName; onPress: () => void };
 };
 
-export function EmptyStateView({ title, message, icon, illustration, action }: Props): ReactElement {
+export function EmptyStateView({
+  title,
+  message,
+  icon,
+  illustration,
+  action,
+  secondaryAction,
+}: Props): ReactElement {
   return (
     <View style={styles.container}>
       {illustration}
@@ -32,7 +40,12 @@ export function EmptyStateView({ title, message, icon, illustration, action }: P
           {message}
         </AppText>
       </View>
-      {action && <PillButton {...action} />}
+      {action && (
+        <View style={styles.actions}>
+          <PillButton {...action} />
+          {secondaryAction && <PillButton variant="link" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -56,4 +69,5 @@ const styles = StyleSheet.create({
     backgroundColor: colorTokens.glassFill,
   },
   texts: { gap: spacingScale.sm, maxWidth: 310 },
+  actions: { alignItems: 'center', gap: spacingScale.xs },
 });
