@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { ServicesProvider } from '@/src/components/ServicesProvider';
@@ -40,9 +40,9 @@ export async function renderPropertyScreen(
 /** Presses the last match, which is the one in a dialog or sheet when the screen below has the same label. */
 export async function pressButton(name) {
   const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons.at(-1));
+  await fireEventAsync.press(buttons.at(-1));
 }
 
 export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -7,10 +7,9 @@ import { isLastOwner } from '@/server/src/rules/memberships';
 import { normalizeEmail } from '@/server/src/rules/text';
 import { zMembershipPayload } from '@/src/api/generated/zod.gen';
 import { createRecord, updateRecord } from '@/src/application/records';
-import type { MembershipRow } from '@/src/database/repositories/memberships';
+import { listMemberships, type MembershipRow } from '@/src/database/repositories/memberships';
 import { getMemberLabel } from '@/src/domain/members';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
-import { useMemberships } from '@/src/hooks/useMemberships';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
@@ -29,19 +28,19 @@ export function MemberForm({ membership }: Props): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { property } = useCurrentProperty();
-  const { data: memberships = [] } = useMemberships(property.id);
-  const otherMembers = memberships.filter(({ id, endedAt }) => id !== membership?.id && endedAt === null);
   const baseRecord = membership && { ...membership, email: membership.email ?? '' };
 
-  const schema = zMembershipPayload
-    .refine(({ email }) => otherMembers.every((member) => member.email !== normalizeEmail(email)), {
-      path: ['email'],
-      error: t('errors.already_member'),
-    })
-    .refine(({ role }) => role === 'owner' || !membership || !isLastOwner(membership, memberships), {
-      path: ['role'],
-      error: t('errors.last_owner'),
-    });
+  const schema = zMembershipPayload.superRefine(async ({ email, role }, context) => {
+    const members = (await listMemberships(runtime.database, property.id)).filter(
+      ({ endedAt }) => endedAt === null,
+    );
+    if (!membership && members.some((member) => member.email === normalizeEmail(email))) {
+      context.addIssue({ code: 'custom', path: ['email'], message: t('errors.already_member') });
+    }
+    if (membership && role !== 'owner' && isLastOwner(membership, members)) {
+      context.addIssue({ code: 'custom', path: ['role'], message: t('errors.last_owner') });
+    }
+  });
   const form = useSchemaForm(schema, baseRecord ?? { email: '', role: 'trade', trade: null });
   const { control } = form;
   const role = useController({ control, name: 'role' });
