@@ -5,7 +5,7 @@ import { type DownloadRequest, DownloadStatusError, type FileStorage } from '../
 const DIRECTORY_NAME = 'files';
 
 /** expo-file-system reports the HTTP status only in its error message. */
-const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
+const HTTP_STATUS_PATTERN = /HTTP (\d{3})/;
 
 function getDirectory(): Directory {
   return new Directory(Paths.document, DIRECTORY_NAME);
@@ -37,13 +37,18 @@ async function downloadFile({
   // Android leaves a partial file when a download fails.
   const temporaryFile = new File(Paths.cache, `${fileName}.download`);
   try {
-    await File.downloadFileAsync(url, temporaryFile, {
+    // `File.downloadFileAsync` times out after 10 s without data on Android, which a report can exceed.
+    const task = File.createDownloadTask(url, temporaryFile, {
       headers,
       signal,
-      idempotent: true,
+      // An iOS background session would wait for a connection instead of failing.
+      sessionType: 'foreground',
       onProgress: ({ bytesWritten, totalBytes }) =>
         onProgress?.({ transferredBytes: bytesWritten, totalBytes: totalBytes < 0 ? null : totalBytes }),
     });
+    if ((await task.downloadAsync()) === null) {
+      throw new Error(`Download of fileName ${fileName} ended before it was complete`);
+    }
   } catch (error) {
     deleteIfExists(temporaryFile);
     const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];

@@ -23,6 +23,15 @@ describe('file storage', () => {
     return nativeFileStorage.importFile(temporaryFile.uri, 'plan.pdf');
   }
 
+  function mockDownload(writeFile) {
+    jest.spyOn(File, 'createDownloadTask').mockImplementationOnce((_url, file) => ({
+      async downloadAsync() {
+        writeFile(file);
+        return file;
+      },
+    }));
+  }
+
   function getStoredFile() {
     return new File(Paths.document, 'files', 'plan.pdf');
   }
@@ -55,16 +64,16 @@ describe('file storage', () => {
   });
 
   it('moves a complete download into the document directory', async () => {
-    jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, file) => file.write('%PDF'));
+    mockDownload((file) => file.write('%PDF'));
 
     expect(await nativeFileStorage.downloadFile(downloadRequest)).toBe(4);
     expect(await getStoredFile().text()).toBe('%PDF');
   });
 
-  it.each(['response has status 401', 'response has status: 401'])(
+  it.each(['server returned HTTP 401', 'HTTP 401'])(
     'reports the status and leaves no file after "%s"',
     async (message) => {
-      jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, file) => {
+      mockDownload((file) => {
         file.write('partial');
         throw new Error(message);
       });
