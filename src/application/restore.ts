@@ -3,9 +3,11 @@ import { and, eq, isNull, or } from 'drizzle-orm';
 import { validateZoneColor } from '@/server/src/rules/colors';
 import { MAX_MEASURE_PHOTO_COUNT } from '@/server/src/rules/limits';
 import { isActiveMembership } from '@/server/src/rules/memberships';
+import { zPhotoPayload } from '@/src/api/generated/zod.gen';
 import type { QueryExecutor } from '@/src/database/local-database';
 import { listMemberships } from '@/src/database/repositories/memberships';
 import { listPhotos } from '@/src/database/repositories/photos';
+import { findRecordRow } from '@/src/database/repositories/record-rows';
 import { hasDeletedReference } from '@/src/database/repositories/references';
 import { doors, zones } from '@/src/database/schema/records';
 import type { FieldValues } from '@/src/domain/field-values';
@@ -18,7 +20,13 @@ import { writeChanges } from './write-changes';
 // A restore bypasses the forms, so these checks report at once what the server would reject or clear later.
 
 export type RestoreErrorCode =
-  'colorTaken' | 'zoneInUse' | 'referenceDeleted' | 'assigneeLeft' | 'zoneDeleted' | 'tooManyPhotos';
+  | 'colorTaken'
+  | 'zoneInUse'
+  | 'referenceDeleted'
+  | 'assigneeLeft'
+  | 'zoneDeleted'
+  | 'parentDeleted'
+  | 'tooManyPhotos';
 
 async function isZoneColorTaken(
   executor: QueryExecutor,
@@ -99,7 +107,12 @@ async function validateDeletedRecord(
         : null;
     }
     case 'photo': {
-      const parentPhotos = await listPhotos(executor, [String(record.parentId)]);
+      const { parentType, parentId } = zPhotoPayload.parse(record);
+      const parent = await findRecordRow(executor, parentType, parentId);
+      if (parent?.deletedAt !== null) {
+        return 'parentDeleted';
+      }
+      const parentPhotos = await listPhotos(executor, [parentId]);
       return parentPhotos.length >= MAX_MEASURE_PHOTO_COUNT ? 'tooManyPhotos' : null;
     }
     default:

@@ -2,10 +2,21 @@ import type { WritableEntity } from '@/server/src/rules/enums';
 
 import { type FieldValues, isSameValue } from './field-values';
 import { type DisplayField, listDisplayFields } from './record-fields';
-import type { RoutableEntity } from './routes';
 
 /** The entities that have both a screen and revisions. */
-export type HistoryEntity = Exclude<RoutableEntity, 'membership'> | 'property';
+export const HISTORY_ENTITIES = [
+  'property',
+  'measure',
+  'document',
+  'component',
+  'zone',
+  'door',
+  'keyGroup',
+  'reminder',
+  'inspection',
+  'ticket',
+] as const;
+export type HistoryEntity = (typeof HISTORY_ENTITIES)[number];
 
 /** Fields that are valid only in combination, and are therefore restored together. */
 const FIELD_GROUPS = [
@@ -45,6 +56,10 @@ export type FieldEntry = BaseEntry & {
 type EventEntry = BaseEntry & { type: 'created' | 'deleted' | 'restored' | 'photoDeleted' | 'photoRestored' };
 
 export type HistoryEntry = FieldEntry | EventEntry;
+
+export function isHistoryEntity(entity: WritableEntity): entity is HistoryEntity {
+  return HISTORY_ENTITIES.some((candidate) => candidate === entity);
+}
 
 function pickFieldGroup(values: FieldValues, field: string): FieldValues {
   const fields = FIELD_GROUPS.find((group) => group.includes(field)) ?? [field];

@@ -1,5 +1,6 @@
 import { dismissConflictNotice, listConflictNotices } from '@/src/database/repositories/conflict-notices';
-import { revisions, type RowByEntity } from '@/src/database/schema/records';
+import { type ConflictedRecord, listConflictedRecords } from '@/src/database/repositories/conflicted-records';
+import { revisions, type RowByEntity, tablesByEntity } from '@/src/database/schema/records';
 import { conflictNotices } from '@/src/database/schema/sync-state';
 
 import { type Action, useAction } from './useAction';
@@ -12,6 +13,15 @@ export function useConflictRevisions(recordId: string): RowByEntity['revision'][
     key: ['conflictRevisions', recordId],
     tables: [conflictNotices, revisions],
     read: (executor) => listConflictNotices(executor, { recordId }),
+  });
+  return query.data ?? [];
+}
+
+export function useConflictedRecords(propertyId?: string): ConflictedRecord[] {
+  const query = useDatabaseQuery({
+    key: ['conflictedRecords', propertyId],
+    tables: [conflictNotices, ...Object.values(tablesByEntity)],
+    read: (executor) => listConflictedRecords(executor, propertyId),
   });
   return query.data ?? [];
 }

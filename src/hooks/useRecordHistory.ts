@@ -13,6 +13,7 @@ import { formatFieldLines } from '@/src/i18n/format-record';
 import { type Action, useAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useFeedback } from './useFeedback';
+import { useRestoreFeedback } from './useRestoreFeedback';
 import { useRuntime } from './useRuntime';
 import { useCurrentUser } from './useSession';
 
@@ -38,7 +39,8 @@ export function useRestoreValues(
 ): Action<FieldValues> {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { showDialog, showToast } = useFeedback();
+  const { showDialog } = useFeedback();
+  const showRestoreResult = useRestoreFeedback();
 
   return useAction(async (values) => {
     const isConfirmed = await showDialog({
@@ -46,17 +48,8 @@ export function useRestoreValues(
       message: formatFieldLines(entity, values, namesById).join('\n'),
       confirmLabel: t('history.restore'),
     });
-    if (!isConfirmed) {
-      return;
-    }
-    const errorCode = await restoreValues(runtime, entity, record, values);
-    if (errorCode) {
-      await showDialog({
-        title: t('history.restoreErrorTitle'),
-        message: t(`history.restoreError.${errorCode}`),
-      });
-    } else {
-      showToast(t('history.valueRestored'));
+    if (isConfirmed) {
+      showRestoreResult(await restoreValues(runtime, entity, record, values), t('history.valueRestored'));
     }
   });
 }

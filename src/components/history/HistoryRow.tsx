@@ -35,14 +35,11 @@ export function HistoryRow({ target, entry, namesById }: Props): ReactElement {
       <View style={styles.texts}>
         {entry.type === 'field' ? (
           <>
-            <View style={styles.titleRow}>
-              <AppText variant="bodyStrong" style={styles.title}>
-                {t(entry.isConflict ? 'history.fieldReplaced' : 'history.fieldChanged', {
-                  field: t(`terms.field.${entry.field}`),
-                })}
-              </AppText>
-              <RestoreValueButton target={target} entry={entry} namesById={namesById} />
-            </View>
+            <AppText variant="bodyStrong">
+              {t(entry.isConflict ? 'history.fieldReplaced' : 'history.fieldChanged', {
+                field: t(`terms.field.${entry.field}`),
+              })}
+            </AppText>
             {!isEmptyValue(entry.previousValues[entry.field]) && (
               <FieldValueText
                 {...valueProps}
@@ -56,9 +53,18 @@ export function HistoryRow({ target, entry, namesById }: Props): ReactElement {
         ) : (
           <AppText variant="bodyStrong">{t(`history.event.${entry.type}`)}</AppText>
         )}
-        <AppText variant="caption" color="tertiary">
-          {joinDetails(authorName, formatTimestamp(entry.createdAt), entry.isPending && t('history.unsent'))}
-        </AppText>
+        <View style={styles.footer}>
+          <AppText variant="caption" color="tertiary" style={styles.author}>
+            {joinDetails(
+              authorName,
+              formatTimestamp(entry.createdAt),
+              entry.isPending && t('history.unsent'),
+            )}
+          </AppText>
+          {entry.type === 'field' && (
+            <RestoreValueButton target={target} entry={entry} namesById={namesById} />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -75,6 +81,6 @@ const styles = StyleSheet.create({
     backgroundColor: colorTokens.raised,
   },
   texts: { flex: 1, gap: spacingScale.xxs },
-  titleRow: { zIndex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: spacingScale.sm },
-  title: { flex: 1 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
+  author: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import { isNotNull, and } from 'drizzle-orm';
 
+import type { WritableEntity } from '@/server/src/rules/enums';
 import type { FieldValues, SyncRecord } from '@/src/domain/field-values';
 import { groupByKey } from '@/src/domain/group-by';
 import { getRecordName, type NamesById, REFERENCED_ENTITIES_BY_FIELD } from '@/src/domain/record-fields';
@@ -8,6 +9,20 @@ import { isInList } from '../bulk-statements';
 import type { QueryExecutor } from '../local-database';
 import { findRecordRows } from './record-rows';
 import { memberships } from '../schema/records';
+
+/** Reads records of mixed entities, with one query per entity. Includes deleted records. */
+export async function findRecordsByReference(
+  executor: QueryExecutor,
+  references: { entity: WritableEntity; recordId: string }[],
+): Promise<Map<string, SyncRecord>> {
+  const recordsById = new Map<string, SyncRecord>();
+  for (const [entity, entityReferences] of groupByKey(references, (reference) => reference.entity)) {
+    const ids = entityReferences.map((reference) => reference.recordId);
+    const rowsById = await findRecordRows(executor, entity, ids);
+    rowsById.forEach((row, id) => recordsById.set(id, row));
+  }
+  return recordsById;
+}
 
 function listIds(valueSets: FieldValues[], field: string): string[] {
   return valueSets.map((values) => values[field]).filter((value) => typeof value === 'string');
@@ -18,15 +33,10 @@ async function listReferencedRecords(
   valueSets: FieldValues[],
 ): Promise<SyncRecord[]> {
   const references = Object.entries(REFERENCED_ENTITIES_BY_FIELD).flatMap(([field, entities]) =>
-    listIds(valueSets, field).flatMap((id) => entities.map((entity) => ({ entity, id }))),
+    listIds(valueSets, field).flatMap((recordId) => entities.map((entity) => ({ entity, recordId }))),
   );
-  const records: SyncRecord[] = [];
-  for (const [entity, entityReferences] of groupByKey(references, (reference) => reference.entity)) {
-    const ids = entityReferences.map((reference) => reference.id);
-    const rowsById = await findRecordRows(executor, entity, ids);
-    records.push(...rowsById.values());
-  }
-  return records;
+  const recordsById = await findRecordsByReference(executor, references);
+  return [...recordsById.values()];
 }
 
 /** Returns the names of the records and assignees that `valueSets` refer to, including deleted ones. */

@@ -31,6 +31,7 @@ export const historyMessages = {
     assigneeLeft: 'This person is no longer a member. Invite them again first.',
     zoneDeleted: 'A zone of this door has been deleted too. Restore the zone first.',
     tooManyPhotos: 'Its record has no room for more photos. Remove another photo first.',
+    parentDeleted: 'The record of this photo has been deleted too. Restore the record first.',
   },
   conflict: {
     title: 'Changed on two devices',
@@ -39,5 +40,23 @@ export const historyMessages = {
       'The change that arrived last was kept. The other one is crossed out here and stays in the history.',
     view: 'View',
     markReviewed: 'Mark as reviewed',
+    banner_one: '“{{name}}” was changed on two devices.',
+    banner_other: '“{{name}}” was changed on two devices (1 of {{count}}).',
+  },
+  deleted: {
+    title: 'Recently deleted',
+    emptyTitle: 'Nothing deleted',
+    recordsIntroduction:
+      'Deleted records and photos stay here for {{dayCount}} days. Their author or a manager can restore them.',
+    propertiesIntroduction:
+      'A deleted property stays here for {{dayCount}} days. Restoring it brings back its records and members.',
+    propertyCount_one: '{{count}} property',
+    propertyCount_other: '{{count}} properties',
+    photoOf: 'Photo of “{{name}}”',
+    daysLeft_one: '{{count}} day left',
+    daysLeft_other: '{{count}} days left',
+    lastDay: 'Last day',
+    restored: '“{{name}}” is back.',
+    photoRestored: 'The photo is back on “{{name}}”.',
   },
 };

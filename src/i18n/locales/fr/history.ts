@@ -31,6 +31,7 @@ export const historyMessages = {
     assigneeLeft: 'Cette personne n’est plus membre. Invitez-la d’abord à nouveau.',
     zoneDeleted: 'Une zone de cette porte a aussi été supprimée. Restaurez d’abord la zone.',
     tooManyPhotos: 'L’élément ne peut plus recevoir de photos. Retirez d’abord une autre photo.',
+    parentDeleted: 'L’élément de cette photo a aussi été supprimé. Restaurez-le d’abord.',
   },
   conflict: {
     title: 'Modifié sur deux appareils',
@@ -39,5 +40,23 @@ export const historyMessages = {
       'La dernière modification arrivée a été gardée. L’autre est barrée ici et reste dans l’historique.',
     view: 'Voir',
     markReviewed: 'Marquer comme vérifié',
+    banner_one: '« {{name}} » a été modifié sur deux appareils.',
+    banner_other: '« {{name}} » a été modifié sur deux appareils (1 sur {{count}}).',
+  },
+  deleted: {
+    title: 'Supprimés récemment',
+    emptyTitle: 'Rien n’a été supprimé',
+    recordsIntroduction:
+      'Les éléments et photos supprimés restent ici {{dayCount}} jours. Leur auteur ou la gérance peut les restaurer.',
+    propertiesIntroduction:
+      'Un immeuble supprimé reste ici {{dayCount}} jours. Il peut être restauré avec ses éléments et ses membres.',
+    propertyCount_one: '{{count}} immeuble',
+    propertyCount_other: '{{count}} immeubles',
+    photoOf: 'Photo de « {{name}} »',
+    daysLeft_one: 'Encore {{count}} jour',
+    daysLeft_other: 'Encore {{count}} jours',
+    lastDay: 'Dernier jour',
+    restored: '« {{name}} » est de retour.',
+    photoRestored: 'La photo est de retour dans « {{name}} ».',
   },
 };

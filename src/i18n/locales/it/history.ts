@@ -31,6 +31,7 @@ export const historyMessages = {
     assigneeLeft: 'Questa persona non è più un membro. La inviti prima di nuovo.',
     zoneDeleted: 'Anche una zona di questa porta è stata eliminata. Ripristini prima la zona.',
     tooManyPhotos: 'L’elemento non ha spazio per altre foto. Rimuova prima un’altra foto.',
+    parentDeleted: 'Anche l’elemento di questa foto è stato eliminato. Lo ripristini prima.',
   },
   conflict: {
     title: 'Modificato su due dispositivi',
@@ -39,5 +40,23 @@ export const historyMessages = {
       'È stata mantenuta l’ultima modifica arrivata. L’altra è barrata qui e resta nella cronologia.',
     view: 'Vedi',
     markReviewed: 'Segna come verificato',
+    banner_one: '«{{name}}» è stato modificato su due dispositivi.',
+    banner_other: '«{{name}}» è stato modificato su due dispositivi (1 di {{count}}).',
+  },
+  deleted: {
+    title: 'Eliminati di recente',
+    emptyTitle: 'Niente di eliminato',
+    recordsIntroduction:
+      'Gli elementi e le foto eliminati restano qui per {{dayCount}} giorni. L’autore o l’amministrazione può ripristinarli.',
+    propertiesIntroduction:
+      'Un immobile eliminato resta qui per {{dayCount}} giorni. Può essere ripristinato con i suoi elementi e membri.',
+    propertyCount_one: '{{count}} immobile',
+    propertyCount_other: '{{count}} immobili',
+    photoOf: 'Foto di «{{name}}»',
+    daysLeft_one: 'Ancora {{count}} giorno',
+    daysLeft_other: 'Ancora {{count}} giorni',
+    lastDay: 'Ultimo giorno',
+    restored: '«{{name}}» è di nuovo disponibile.',
+    photoRestored: 'La foto è di nuovo in «{{name}}».',
   },
 };

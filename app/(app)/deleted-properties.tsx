@@ -1,0 +1,1 @@
+export { DeletedPropertiesScreen as default } from '@/src/components/recently-deleted/DeletedPropertiesScreen';

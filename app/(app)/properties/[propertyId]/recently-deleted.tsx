@@ -1,0 +1,1 @@
+export { DeletedRecordsScreen as default } from '@/src/components/recently-deleted/DeletedRecordsScreen';
