@@ -29,6 +29,28 @@ function pickFields(values: FieldValues, fields: string[]): FieldValues {
   return Object.fromEntries(Object.entries(values).filter(([field]) => fields.includes(field)));
 }
 
+/** Returns the change for the `values` that differ from `previousValues`, or null when none does. */
+function buildUpdate(
+  entity: EditableEntity,
+  recordId: string,
+  values: object,
+  previousValues: FieldValues,
+): Change | null {
+  const newValues = normalizeValues(values);
+  const fields = Object.keys(newValues).filter(
+    (field) => !isSameValue(newValues[field], previousValues[field]),
+  );
+  if (fields.length === 0) {
+    return null;
+  }
+  return {
+    entity,
+    recordId,
+    payload: pickFields(newValues, fields),
+    baseValues: pickFields(previousValues, fields),
+  };
+}
+
 /** Writes visible rows and their outbox entries in one scope and one transaction. */
 export class RecordWriter {
   /** Reads through it see the writes made so far. */
@@ -78,24 +100,28 @@ export class RecordWriter {
   ): Promise<void> {
     const row = await findRecordRow(this.transaction, entity, recordId);
     const previousValues: FieldValues = { ...row, ...normalizeValues(baseValues) };
-    const newValues = normalizeValues(values);
-    const fields = Object.keys(newValues).filter(
-      (field) => !isSameValue(newValues[field], previousValues[field]),
-    );
-    if (fields.length === 0) {
+    const change = buildUpdate(entity, recordId, values, previousValues);
+    if (!change) {
       return;
     }
-    await this.enqueueChanges([
-      {
-        entity,
-        recordId,
-        payload: pickFields(newValues, fields),
-        baseValues: pickFields(previousValues, fields),
-      },
-    ]);
+    await this.enqueueChanges([change]);
     if (!row) {
-      await this.rejectLastEdit(entity, recordId, { ...previousValues, ...newValues });
+      await this.rejectLastEdit(entity, recordId, { ...previousValues, ...change.payload });
     }
+  }
+
+  /** Updates current rows with a fixed number of statements. Skips records that are missing or deleted. */
+  async updateRecords<E extends EditableEntity>(
+    entity: E,
+    updates: { id: string; values: Partial<PayloadByEntity[E]> }[],
+  ): Promise<void> {
+    const ids = updates.map(({ id }) => id);
+    const rowsById = await findRecordRows(this.transaction, entity, ids);
+    const changes = updates.map(({ id, values }) => {
+      const row = rowsById.get(id);
+      return row?.deletedAt === null ? buildUpdate(entity, id, values, row) : null;
+    });
+    await this.enqueueChanges(changes.filter((change) => change !== null));
   }
 
   /** Deleting a membership ends it. Does nothing when the record is missing or already deleted. */

@@ -67,6 +67,18 @@ it('enqueues only the changed fields', async () => {
   });
 });
 
+it('skips unchanged and deleted records in a bulk update', async () => {
+  const otherMeasures = [{ room: '202' }, { deletedAt: new Date().toISOString() }].map((values) =>
+    buildRecord('measure', values),
+  );
+  const device = await startOfflineDevice({ measure: [measure, ...otherMeasures] });
+  const updates = [measure, ...otherMeasures].map(({ id }) => ({ id, values: { room: '202' } }));
+
+  await writeChanges(device, TEST_PROPERTY_ID, (writer) => writer.updateRecords('measure', updates));
+
+  expect(await listEntries(device)).toMatchObject([{ recordId: measure.id, payload: { room: '202' } }]);
+});
+
 it('enqueues nothing for an edit that only adds whitespace', async () => {
   const device = await startOfflineDevice({ measure: [measure] });
 

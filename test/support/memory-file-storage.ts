@@ -33,10 +33,13 @@ export class MemoryFileStorage implements FileStorage {
   }
 
   async importFile(temporaryUri, fileName) {
-    const content = this.contentsByTemporaryUri.get(temporaryUri);
+    const storedFileName = temporaryUri.replace('file:///files/', '');
+    const content =
+      this.contentsByTemporaryUri.get(temporaryUri) ?? this.contentsByFileName.get(storedFileName);
     if (!content) {
       throw new Error(`temporaryUri ${temporaryUri} was not created with addTemporaryFile`);
     }
+    this.contentsByFileName.delete(storedFileName);
     this.contentsByFileName.set(fileName, content);
     return content.length;
   }

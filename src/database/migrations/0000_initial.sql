@@ -1,3 +1,100 @@
+CREATE TABLE `components` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`is_pending` integer DEFAULT false NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`property_id` text NOT NULL,
+	`search_text` text NOT NULL,
+	`sort_key` text NOT NULL,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`manufacturer` text NOT NULL,
+	`installed_on` text,
+	`location` text NOT NULL,
+	`certificate_id` text
+);
+--> statement-breakpoint
+CREATE INDEX `components_by_property` ON `components` (`property_id`,`sort_key`);--> statement-breakpoint
+CREATE TABLE `doors` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`is_pending` integer DEFAULT false NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`property_id` text NOT NULL,
+	`search_text` text NOT NULL,
+	`sort_key` text NOT NULL,
+	`label` text NOT NULL,
+	`zone_id` text NOT NULL,
+	`floor` text NOT NULL,
+	`room` text NOT NULL,
+	`compartment_a_id` text,
+	`compartment_b_id` text,
+	`fire_rating` text NOT NULL,
+	`cylinder_no` text,
+	`key_group_id` text,
+	`certificate_id` text
+);
+--> statement-breakpoint
+CREATE INDEX `doors_by_property` ON `doors` (`property_id`,`sort_key`);--> statement-breakpoint
+CREATE INDEX `doors_by_zone` ON `doors` (`zone_id`,`sort_key`);--> statement-breakpoint
+CREATE TABLE `key_group_accesses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`is_pending` integer DEFAULT false NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`property_id` text NOT NULL,
+	`key_group_id` text NOT NULL,
+	`door_id` text NOT NULL,
+	`granted` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `key_group_accesses_by_door` ON `key_group_accesses` (`door_id`);--> statement-breakpoint
+CREATE INDEX `key_group_accesses_by_key_group` ON `key_group_accesses` (`key_group_id`);--> statement-breakpoint
+CREATE TABLE `key_groups` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`is_pending` integer DEFAULT false NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`property_id` text NOT NULL,
+	`sort_key` text NOT NULL,
+	`name` text NOT NULL,
+	`color_hex` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `key_groups_by_property` ON `key_groups` (`property_id`,`sort_key`);--> statement-breakpoint
+CREATE TABLE `zones` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`is_pending` integer DEFAULT false NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`property_id` text NOT NULL,
+	`sort_key` text NOT NULL,
+	`name` text NOT NULL,
+	`color_hex` text NOT NULL,
+	`kind` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `zones_by_property` ON `zones` (`property_id`,`sort_key`);--> statement-breakpoint
 CREATE TABLE `chat_read_marks` (
 	`ticket_id` text PRIMARY KEY NOT NULL,
 	`message_seq` integer NOT NULL
@@ -71,27 +168,6 @@ CREATE TABLE `server_copies` (
 	PRIMARY KEY(`entity`, `record_id`)
 );
 --> statement-breakpoint
-CREATE TABLE `components` (
-	`id` text PRIMARY KEY NOT NULL,
-	`scope_id` text NOT NULL,
-	`version` integer NOT NULL,
-	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`deleted_at` text,
-	`is_pending` integer DEFAULT false NOT NULL,
-	`is_stale` integer DEFAULT false NOT NULL,
-	`property_id` text NOT NULL,
-	`search_text` text NOT NULL,
-	`sort_key` text NOT NULL,
-	`name` text NOT NULL,
-	`kind` text NOT NULL,
-	`manufacturer` text NOT NULL,
-	`installed_on` text,
-	`location` text NOT NULL,
-	`certificate_id` text
-);
---> statement-breakpoint
-CREATE INDEX `components_by_property` ON `components` (`property_id`,`sort_key`);--> statement-breakpoint
 CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope_id` text NOT NULL,
@@ -117,32 +193,6 @@ CREATE TABLE `documents` (
 );
 --> statement-breakpoint
 CREATE INDEX `documents_by_property` ON `documents` (`property_id`,`type`,`sort_key`);--> statement-breakpoint
-CREATE TABLE `doors` (
-	`id` text PRIMARY KEY NOT NULL,
-	`scope_id` text NOT NULL,
-	`version` integer NOT NULL,
-	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`deleted_at` text,
-	`is_pending` integer DEFAULT false NOT NULL,
-	`is_stale` integer DEFAULT false NOT NULL,
-	`property_id` text NOT NULL,
-	`search_text` text NOT NULL,
-	`sort_key` text NOT NULL,
-	`label` text NOT NULL,
-	`zone_id` text NOT NULL,
-	`floor` text NOT NULL,
-	`room` text NOT NULL,
-	`compartment_a_id` text,
-	`compartment_b_id` text,
-	`fire_rating` text NOT NULL,
-	`cylinder_no` text,
-	`key_group_id` text,
-	`certificate_id` text
-);
---> statement-breakpoint
-CREATE INDEX `doors_by_property` ON `doors` (`property_id`,`sort_key`);--> statement-breakpoint
-CREATE INDEX `doors_by_zone` ON `doors` (`zone_id`,`sort_key`);--> statement-breakpoint
 CREATE TABLE `inspections` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope_id` text NOT NULL,
@@ -166,41 +216,8 @@ CREATE TABLE `inspections` (
 	`ticket_id` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `inspections_by_reminder` ON `inspections` (`reminder_id`,`done_at`);--> statement-breakpoint
+CREATE INDEX `inspections_by_reminder` ON `inspections` (`reminder_id`,`due_on`);--> statement-breakpoint
 CREATE INDEX `inspections_by_target` ON `inspections` (`target_id`,`done_at`);--> statement-breakpoint
-CREATE TABLE `key_group_accesses` (
-	`id` text PRIMARY KEY NOT NULL,
-	`scope_id` text NOT NULL,
-	`version` integer NOT NULL,
-	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`deleted_at` text,
-	`is_pending` integer DEFAULT false NOT NULL,
-	`is_stale` integer DEFAULT false NOT NULL,
-	`property_id` text NOT NULL,
-	`key_group_id` text NOT NULL,
-	`door_id` text NOT NULL,
-	`granted` integer NOT NULL
-);
---> statement-breakpoint
-CREATE INDEX `key_group_accesses_by_door` ON `key_group_accesses` (`door_id`);--> statement-breakpoint
-CREATE INDEX `key_group_accesses_by_key_group` ON `key_group_accesses` (`key_group_id`);--> statement-breakpoint
-CREATE TABLE `key_groups` (
-	`id` text PRIMARY KEY NOT NULL,
-	`scope_id` text NOT NULL,
-	`version` integer NOT NULL,
-	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`deleted_at` text,
-	`is_pending` integer DEFAULT false NOT NULL,
-	`is_stale` integer DEFAULT false NOT NULL,
-	`property_id` text NOT NULL,
-	`sort_key` text NOT NULL,
-	`name` text NOT NULL,
-	`color_hex` text NOT NULL
-);
---> statement-breakpoint
-CREATE INDEX `key_groups_by_property` ON `key_groups` (`property_id`,`sort_key`);--> statement-breakpoint
 CREATE TABLE `measures` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope_id` text NOT NULL,
@@ -373,23 +390,6 @@ CREATE TABLE `tickets` (
 --> statement-breakpoint
 CREATE INDEX `tickets_by_property` ON `tickets` (`property_id`,`state`);--> statement-breakpoint
 CREATE INDEX `tickets_by_linked` ON `tickets` (`linked_id`);--> statement-breakpoint
-CREATE TABLE `zones` (
-	`id` text PRIMARY KEY NOT NULL,
-	`scope_id` text NOT NULL,
-	`version` integer NOT NULL,
-	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`deleted_at` text,
-	`is_pending` integer DEFAULT false NOT NULL,
-	`is_stale` integer DEFAULT false NOT NULL,
-	`property_id` text NOT NULL,
-	`sort_key` text NOT NULL,
-	`name` text NOT NULL,
-	`color_hex` text NOT NULL,
-	`kind` text NOT NULL
-);
---> statement-breakpoint
-CREATE INDEX `zones_by_property` ON `zones` (`property_id`,`sort_key`);--> statement-breakpoint
 CREATE TABLE `conflict_notices` (
 	`revision_id` text PRIMARY KEY NOT NULL,
 	`is_dismissed` integer NOT NULL

@@ -142,7 +142,7 @@ export const inspections = sqliteTable(
     ticketId: text().notNull(),
   },
   (table) => [
-    index('inspections_by_reminder').on(table.reminderId, table.doneAt),
+    index('inspections_by_reminder').on(table.reminderId, table.dueOn),
     index('inspections_by_target').on(table.targetId, table.doneAt),
   ],
 );
