@@ -16,7 +16,12 @@ import { EmptyStateView } from '../ui/EmptyStateView';
 import { PillButton } from '../ui/PillButton';
 import { StatusBadge } from '../ui/StatusBadge';
 
-type Props = { capture: PhotoCapture };
+type Props = {
+  capture: Pick<
+    PhotoCapture,
+    'maxCount' | 'remainingCount' | 'setIsCameraOpen' | 'addImages' | 'openGallery'
+  >;
+};
 
 /** Stays open for several photos, and closes at the limit. */
 export function CameraOverlay({ capture }: Props): ReactElement {
