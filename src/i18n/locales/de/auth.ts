@@ -22,4 +22,5 @@ export const authMessages = {
   switchMessage_other:
     '{{count}} Änderungen von {{email}} sind noch nicht auf dem Server. Die Anmeldung mit einer anderen Adresse löscht sie von diesem Telefon.',
   switchConfirm: 'Löschen und wechseln',
+  usePasskey: 'Passkey verwenden',
 };

@@ -46,4 +46,6 @@ export const errorsMessages = {
   database_unavailable: 'Der Server ist vorübergehend nicht verfügbar. Versuchen Sie es gleich erneut.',
   mail_unavailable: 'Die E-Mail konnte nicht gesendet werden. Versuchen Sie es später erneut.',
   storage_full: 'Der Server hat keinen Platz für Dateien. Ihre bleiben so lange auf diesem Telefon.',
+  passkey_failed:
+    'Dieses Telefon konnte keinen Passkey verwenden. Sie können sich immer mit einem Code anmelden.',
 };

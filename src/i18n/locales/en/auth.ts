@@ -22,4 +22,5 @@ export const authMessages = {
   switchMessage_other:
     '{{count}} changes by {{email}} have not reached the server. Signing in with another address deletes them from this phone.',
   switchConfirm: 'Delete and switch',
+  usePasskey: 'Use a passkey',
 };

@@ -42,4 +42,5 @@ export const errorsMessages = {
   database_unavailable: 'The server is unavailable for the moment. Try again shortly.',
   mail_unavailable: 'The e-mail could not be sent. Try again later.',
   storage_full: 'The server has no room for files. Yours stay on this phone until it has.',
+  passkey_failed: 'This phone could not use a passkey. You can always sign in with a code.',
 };

@@ -23,4 +23,5 @@ export const authMessages = {
   switchMessage_other:
     '{{count}} modifications de {{email}} n’ont pas atteint le serveur. Une connexion avec une autre adresse les efface de ce téléphone.',
   switchConfirm: 'Effacer et changer',
+  usePasskey: 'Utiliser une clé d’accès',
 };

@@ -42,4 +42,6 @@ export const errorsMessages = {
   database_unavailable: 'Le serveur est momentanément indisponible. Réessayez sous peu.',
   mail_unavailable: 'L’e-mail n’a pas pu être envoyé. Réessayez plus tard.',
   storage_full: 'Le serveur n’a plus de place. Vos fichiers restent sur ce téléphone en attendant.',
+  passkey_failed:
+    'Ce téléphone n’a pas pu utiliser de clé d’accès. Vous pouvez toujours vous connecter avec un code.',
 };

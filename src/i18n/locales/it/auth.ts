@@ -22,4 +22,5 @@ export const authMessages = {
   switchMessage_other:
     '{{count}} modifiche di {{email}} non hanno raggiunto il server. L’accesso con un altro indirizzo le elimina da questo telefono.',
   switchConfirm: 'Elimina e cambia',
+  usePasskey: 'Usa una passkey',
 };

@@ -41,4 +41,5 @@ export const errorsMessages = {
   database_unavailable: 'Il server è momentaneamente non disponibile. Riprovi tra poco.',
   mail_unavailable: 'Impossibile inviare l’e-mail. Riprovi più tardi.',
   storage_full: 'Il server non ha più spazio. Nel frattempo i file restano su questo telefono.',
+  passkey_failed: 'Il telefono non ha potuto usare una passkey. Può sempre accedere con un codice.',
 };
