@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
 import { AppProviders } from '@/src/components/AppProviders';
+import { LanguageController } from '@/src/components/settings/LanguageController';
 import { useSession } from '@/src/hooks/useSession';
 
 export { CrashScreen as ErrorBoundary } from '@/src/components/layout/CrashScreen';
@@ -32,6 +33,7 @@ function SessionStack(): ReactElement {
 export default function AppLayout(): ReactElement {
   return (
     <AppProviders>
+      <LanguageController />
       <SessionStack />
     </AppProviders>
   );

@@ -43,3 +43,7 @@ export async function postInvitationResponse(
     data: {},
   });
 }
+
+export async function deleteCurrentUser(apiClient: ApiClient): Promise<void> {
+  await apiClient.sendRequest(emptyBodySchema, { method: 'DELETE', url: '/users/me' });
+}

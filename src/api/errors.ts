@@ -5,7 +5,7 @@ import { zErrorResponse } from './generated/zod.gen';
 
 /** `invalid_response` is a response that is not the server's, such as a proxy's HTML page. */
 export type LocalErrorCode =
-  'unreachable' | 'invalid_response' | 'cancelled' | 'unreadable_image' | 'unexpected';
+  'unreachable' | 'invalid_response' | 'cancelled' | 'unreadable_image' | 'passkey_failed' | 'unexpected';
 
 export type AppErrorCode = ErrorCode | LocalErrorCode;
 

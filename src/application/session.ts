@@ -35,7 +35,7 @@ export async function countUnsavedChanges({ database }: AppRuntime): Promise<Uns
   };
 }
 
-async function clearAccountData(runtime: AppRuntime): Promise<void> {
+export async function clearAccountData(runtime: AppRuntime): Promise<void> {
   const { services, database, sessionStore, syncStatusStore, syncEngine } = runtime;
   await syncEngine.stop();
   await services.tokenStorage.deleteValue();

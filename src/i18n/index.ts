@@ -32,14 +32,14 @@ function isLocale(languageCode: string | null): languageCode is Locale {
 }
 
 /** Returns the first supported language in the device's preference list. */
-export function getDeviceLocale(): Locale {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
+export function findSupportedLocale(deviceLocales: readonly { languageCode: string | null }[]): Locale {
+  const languageCodes = deviceLocales.map((locale) => locale.languageCode);
   return languageCodes.find(isLocale) ?? 'en';
 }
 
 export const i18n = createInstance({
   resources,
-  lng: getDeviceLocale(),
+  lng: findSupportedLocale(getLocales()),
   fallbackLng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false },

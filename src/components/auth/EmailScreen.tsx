@@ -3,13 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { zCodeRequest } from '@/src/api/generated/zod.gen';
+import { signInWithPasskey } from '@/src/application/passkeys';
 import { requestSignInCode } from '@/src/application/session';
+import { useAccountSwitchPrompt } from '@/src/hooks/useAccountSwitchPrompt';
 import { useAction } from '@/src/hooks/useAction';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
 import { useSession } from '@/src/hooks/useSession';
 import { getCurrentLocale } from '@/src/i18n';
 import { getErrorMessage } from '@/src/i18n/error-message';
+import { isPasskeySupported } from '@/src/services/passkey-prompt';
 
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from '../form/EmailField';
@@ -23,6 +26,7 @@ export function EmailScreen(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const session = useSession();
+  const confirmAccountSwitch = useAccountSwitchPrompt();
   const form = useSchemaForm(emailFormSchema, { email: session.user?.email ?? '' });
 
   async function requestCode({ email }: { email: string }): Promise<void> {
@@ -34,6 +38,7 @@ export function EmailScreen(): ReactElement {
     }
   }
   const submit = useAction(() => form.handleSubmit(requestCode)());
+  const passkeySignIn = useAction(() => signInWithPasskey(runtime, confirmAccountSwitch));
 
   return (
     <AuthLayout title={t('auth.headline')} message={t('auth.introduction')}>
@@ -55,6 +60,7 @@ export function EmailScreen(): ReactElement {
         onPress={submit.run}
         testID="request-code-button"
       />
+      {isPasskeySupported() && <PillButton label={t('auth.usePasskey')} icon="key" variant="secondary" isLoading={passkeySignIn.isPending} onPress={passkeySignIn.run} />}
       <AppText variant="caption" color="tertiary" isCentered>
         {t('auth.newAccountHint')}
       </AppText>

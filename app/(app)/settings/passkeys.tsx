@@ -1,0 +1,1 @@
+export { PasskeyListScreen as default } from '@/src/components/settings/PasskeyListScreen';
