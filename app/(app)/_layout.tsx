@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { useRejectionDialog } from '@/src/hooks/useRejectionDialog';
 import { CurrentUserContext, useSession } from '@/src/hooks/useSession';
 
 // A boundary below the root keeps the sync engine running when a screen crashes.
@@ -11,6 +12,7 @@ export const unstable_settings = { anchor: 'index' };
 
 export default function SignedInLayout(): ReactElement | null {
   const { user } = useSession();
+  useRejectionDialog();
   if (!user) {
     return null;
   }

@@ -12,11 +12,12 @@ type Props<Item> = Pick<
 > & {
   data: readonly Item[];
   header?: ReactElement;
+  footer?: ReactElement;
   emptyState: ReactElement;
 };
 
 /** A virtualized list with pull to refresh. Its end clears the tab bar and the floating action. */
-export function RecordList<Item>({ header, emptyState, ...listProps }: Props<Item>): ReactElement {
+export function RecordList<Item>({ header, footer, emptyState, ...listProps }: Props<Item>): ReactElement {
   const bottomInset = useBottomInset();
   const manualSync = useManualSync();
   const refreshControl = (
@@ -38,12 +39,14 @@ export function RecordList<Item>({ header, emptyState, ...listProps }: Props<Ite
       >
         {header}
         {emptyState}
+        {footer}
       </ScrollView>
     );
   }
   return (
     <FlashList
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -17,6 +17,8 @@ import { colorTokens, getTint, spacingScale } from '@/src/theme/tokens';
 import { MeasureBadges } from './MeasureBadges';
 import { MeasureDraftNotice } from './MeasureDraftNotice';
 import { MeasureFacts } from './MeasureFacts';
+import { ConflictNotice } from '../history/ConflictNotice';
+import { RecordHistory } from '../history/RecordHistory';
 import { navigateBack } from '../layout/navigate-back';
 import { PageHeader } from '../layout/PageHeader';
 import { ScreenContainer } from '../layout/ScreenContainer';
@@ -105,9 +107,11 @@ export function MeasureDetailScreen({ measure }: Props): ReactElement {
             description={measure.description}
           />
           {!hasPhotos && <MeasureBadges measure={measure} />}
+          <ConflictNotice entity="measure" record={measure} />
           {canEdit && <MeasureDraftNotice measureId={measure.id} onContinue={openEditor} />}
           <UploadFailureNotice photos={measure.photos} />
           <MeasureFacts measure={measure} authorName={getMemberName(measure.authorId)} />
+          <RecordHistory entity="measure" record={measure} />
         </View>
       </ScrollView>
     </ScreenContainer>

@@ -7,6 +7,8 @@ import { getPropertyPath } from '@/src/domain/routes';
 import { useDeleteAction } from '@/src/hooks/useDeleteAction';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 
+import { ConflictNotice } from '../history/ConflictNotice';
+import { RecordHistory } from '../history/RecordHistory';
 import { PageHeader } from '../layout/PageHeader';
 import { ScreenContainer } from '../layout/ScreenContainer';
 import { ScrollContent } from '../layout/ScrollContent';
@@ -49,6 +51,7 @@ export function PropertyDetailScreen(): ReactElement {
           title={property.name}
           description={property.addressLine}
         />
+        <ConflictNotice entity="property" record={property} />
         <RowGroup>
           <ItemRow
             title={t(`terms.role.${actor.role}`)}
@@ -65,6 +68,7 @@ export function PropertyDetailScreen(): ReactElement {
             </SurfaceCard>
           </Section>
         )}
+        <RecordHistory entity="property" record={property} />
         {canDeleteRecord(actor, 'property', property) && (
           <PillButton
             label={t('properties.delete')}

@@ -4,17 +4,22 @@ import { useCurrentProperty } from '@/src/hooks/useProperties';
 
 import { PropertyMenu } from './PropertyMenu';
 import { PageHeader } from '../layout/PageHeader';
-import { SyncStatusLine } from '../sync/SyncStatusLine';
+import { SyncNotice } from '../sync/SyncNotice';
+import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { AppText } from '../ui/AppText';
 
 export function PropertyHeader(): ReactElement {
   const { property } = useCurrentProperty();
   return (
-    <PageHeader actions={<PropertyMenu />}>
-      <AppText variant="rowTitle" numberOfLines={1}>
-        {property.name}
-      </AppText>
-      <SyncStatusLine propertyId={property.id} />
-    </PageHeader>
+    <>
+      <PageHeader actions={<PropertyMenu />}>
+        <SyncStatusButton propertyId={property.id}>
+          <AppText variant="rowTitle" numberOfLines={1}>
+            {property.name}
+          </AppText>
+        </SyncStatusButton>
+      </PageHeader>
+      <SyncNotice propertyId={property.id} />
+    </>
   );
 }

@@ -14,6 +14,9 @@ import { PageHeader } from '../layout/PageHeader';
 import { PageTitle } from '../layout/PageTitle';
 import { RecordList } from '../layout/RecordList';
 import { ScreenContainer } from '../layout/ScreenContainer';
+import { DeletedPropertiesLink } from '../recently-deleted/DeletedPropertiesLink';
+import { SyncNotice } from '../sync/SyncNotice';
+import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { AppText } from '../ui/AppText';
 import { BrandLogo } from '../ui/BrandLogo';
 import { CircleButton } from '../ui/CircleButton';
@@ -46,8 +49,11 @@ export function PropertyListScreen(): ReactElement {
           />
         }
       >
-        <AppText variant="overline">{t('common.appName')}</AppText>
+        <SyncStatusButton>
+          <AppText variant="overline">{t('common.appName')}</AppText>
+        </SyncStatusButton>
       </PageHeader>
+      <SyncNotice />
       <PageTitle title={t('properties.title')} />
       {isFirstSyncRunning && !hasProperties ? (
         <SkeletonList />
@@ -65,6 +71,7 @@ export function PropertyListScreen(): ReactElement {
                   ))}
                 </>
               }
+              footer={<DeletedPropertiesLink />}
               emptyState={
                 <EmptyStateView
                   illustration={<BuildingIllustration />}

@@ -23,6 +23,7 @@ export function PropertyMenu(): ReactElement {
       actions={[
         { label: t('properties.details'), icon: 'home', onPress: () => openScreen('details') },
         { label: t('members.title'), icon: 'users', onPress: () => openScreen('members') },
+        { label: t('history.deleted.title'), icon: 'trash-2', onPress: () => openScreen('recently-deleted') },
         { label: t('members.leave'), icon: 'log-out', isDestructive: true, onPress: leaveProperty.run },
       ]}
     />
