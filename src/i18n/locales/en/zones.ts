@@ -1,1 +1,67 @@
-export const zonesMessages = {};
+export const zonesMessages = {
+  title: 'Zones and doors',
+  segment: {
+    zones: 'Zones',
+    doors: 'Doors',
+    lockingPlan: 'Locking plan',
+    components: 'Components',
+  },
+  section: {
+    access: 'Access zones',
+    fire_compartment: 'Fire compartments',
+  },
+  create: 'New zone',
+  edit: 'Edit zone',
+  delete: 'Delete zone',
+  namePlaceholder: 'For example, Offices',
+  emptyTitle: 'No zones yet',
+  emptyMessage: 'Give each access zone and fire compartment a colour, then add its doors.',
+  emptyReadOnlyMessage: 'Zones appear here once a manager adds them.',
+  noDoorsMessage: 'Add a door here, or select existing ones under Doors and change them together.',
+  failedCheckCount_one: '{{count}} failed check',
+  failedCheckCount_other: '{{count}} failed checks',
+  inUseTitle: '“{{name}}” is still in use',
+  inUse_one: '{{count}} door still uses this zone. Move it first; then you can delete the zone.',
+  inUse_other:
+    '{{count}} doors still use this zone. Select them and move them first; then you can delete the zone.',
+  color: {
+    hint: 'Pick a colour below, or type its code.',
+    swatches: 'Suggested colours',
+    invalid: 'Enter a code with six characters, such as #5B9DFF.',
+    taken: '“{{name}}” already has this colour.',
+    usedBy: '{{colorHex}}, used by {{name}}',
+    useUnused: 'Use a free colour',
+  },
+  keyGroups: {
+    title: 'Key groups',
+    create: 'New key group',
+    edit: 'Edit key group',
+    delete: 'Delete key group',
+    namePlaceholder: 'For example, Cleaning',
+    emptyTitle: 'No key groups yet',
+    emptyMessage:
+      'Add groups such as tenants or cleaning. The locking plan then shows which doors each one opens.',
+    emptyReadOnlyMessage: 'The locking plan appears once a manager adds key groups.',
+    opensDoors_one: 'Opens {{count}} door',
+    opensDoors_other: 'Opens {{count}} doors',
+    doorFilter: {
+      accessKeyGroupId: 'Doors it opens',
+      keyGroupId: 'Its own doors',
+    },
+    noDoorsMessage: {
+      accessKeyGroupId: 'Doors appear here once the locking plan gives this group access.',
+      keyGroupId: 'No door has this group as its own key group.',
+    },
+    inUse_one: 'It is the key group of {{count}} door. Change that first, under “Its own doors”.',
+    inUse_other: 'It is the key group of {{count}} doors. Change that first, under “Its own doors”.',
+  },
+  lockingPlan: {
+    edit: 'Edit access',
+    editHint: 'Tap a square. It is saved at once.',
+    keyGroupCount_one: '{{count}} key group',
+    keyGroupCount_other: '{{count}} key groups',
+    opens: '{{keyGroup}} opens {{door}}',
+    doesNotOpen: '{{keyGroup}} does not open {{door}}',
+    ownKeyGroup: '“{{keyGroup}}” is the key group of {{door}}, so it always has access.',
+  },
+};

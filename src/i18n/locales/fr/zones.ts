@@ -1,1 +1,68 @@
-export const zonesMessages = {};
+export const zonesMessages = {
+  title: 'Zones et portes',
+  segment: {
+    zones: 'Zones',
+    doors: 'Portes',
+    lockingPlan: 'Plan de fermeture',
+    components: 'Éléments',
+  },
+  section: {
+    access: 'Zones d’accès',
+    fire_compartment: 'Compartiments coupe-feu',
+  },
+  create: 'Nouvelle zone',
+  edit: 'Modifier la zone',
+  delete: 'Supprimer la zone',
+  namePlaceholder: 'Par exemple Bureaux',
+  emptyTitle: 'Pas encore de zones',
+  emptyMessage:
+    'Donnez une couleur à chaque zone d’accès et compartiment coupe-feu, puis ajoutez les portes.',
+  emptyReadOnlyMessage: 'Les zones s’affichent ici dès que la gérance les ajoute.',
+  noDoorsMessage: 'Ajoutez une porte ici, ou sélectionnez-en sous « Portes » pour les modifier ensemble.',
+  failedCheckCount_one: '{{count}} non conforme',
+  failedCheckCount_other: '{{count}} non conformes',
+  inUseTitle: '« {{name}} » est encore en usage',
+  inUse_one: '{{count}} porte utilise encore cette zone. Déplacez-la avant de supprimer la zone.',
+  inUse_other:
+    '{{count}} portes utilisent encore cette zone. Sélectionnez-les et déplacez-les avant de supprimer la zone.',
+  color: {
+    hint: 'Choisissez une couleur ci-dessous ou saisissez son code.',
+    swatches: 'Couleurs proposées',
+    invalid: 'Saisissez un code à six caractères, comme #5B9DFF.',
+    taken: '« {{name}} » a déjà cette couleur.',
+    usedBy: '{{colorHex}}, utilisée par {{name}}',
+    useUnused: 'Utiliser une couleur libre',
+  },
+  keyGroups: {
+    title: 'Groupes de clés',
+    create: 'Nouveau groupe de clés',
+    edit: 'Modifier le groupe de clés',
+    delete: 'Supprimer le groupe de clés',
+    namePlaceholder: 'Par exemple Nettoyage',
+    emptyTitle: 'Pas encore de groupes de clés',
+    emptyMessage:
+      'Ajoutez des groupes comme locataires ou nettoyage. Le plan de fermeture montre ensuite quelles portes ils ouvrent.',
+    emptyReadOnlyMessage: 'Le plan de fermeture s’affiche dès que la gérance ajoute des groupes de clés.',
+    opensDoors_one: 'Ouvre {{count}} porte',
+    opensDoors_other: 'Ouvre {{count}} portes',
+    doorFilter: {
+      accessKeyGroupId: 'Toutes les portes ouvrables',
+      keyGroupId: 'Ses portes',
+    },
+    noDoorsMessage: {
+      accessKeyGroupId: 'Les portes s’affichent ici dès que le plan de fermeture donne accès à ce groupe.',
+      keyGroupId: 'Aucune porte n’a ce groupe comme groupe de clés.',
+    },
+    inUse_one: 'C’est le groupe de clés de {{count}} porte. Modifiez-la d’abord sous « Ses portes ».',
+    inUse_other: 'C’est le groupe de clés de {{count}} portes. Modifiez-les d’abord sous « Ses portes ».',
+  },
+  lockingPlan: {
+    edit: 'Modifier les accès',
+    editHint: 'Touchez une case. Elle est enregistrée aussitôt.',
+    keyGroupCount_one: '{{count}} groupe',
+    keyGroupCount_other: '{{count}} groupes',
+    opens: '{{keyGroup}} ouvre {{door}}',
+    doesNotOpen: '{{keyGroup}} n’ouvre pas {{door}}',
+    ownKeyGroup: '« {{keyGroup}} » est le groupe de clés de {{door}} et y a toujours accès.',
+  },
+};

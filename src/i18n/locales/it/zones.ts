@@ -1,1 +1,67 @@
-export const zonesMessages = {};
+export const zonesMessages = {
+  title: 'Zone e porte',
+  segment: {
+    zones: 'Zone',
+    doors: 'Porte',
+    lockingPlan: 'Piano di chiusura',
+    components: 'Elementi',
+  },
+  section: {
+    access: 'Zone d’accesso',
+    fire_compartment: 'Compartimenti tagliafuoco',
+  },
+  create: 'Nuova zona',
+  edit: 'Modifica zona',
+  delete: 'Elimina zona',
+  namePlaceholder: 'Ad esempio Uffici',
+  emptyTitle: 'Ancora nessuna zona',
+  emptyMessage: 'Assegni un colore a ogni zona d’accesso e compartimento tagliafuoco, poi aggiunga le porte.',
+  emptyReadOnlyMessage: 'Le zone appaiono qui quando un gestore le aggiunge.',
+  noDoorsMessage: 'Aggiunga qui una porta, oppure ne selezioni alcune in «Porte» per modificarle insieme.',
+  failedCheckCount_one: '{{count}} controllo non superato',
+  failedCheckCount_other: '{{count}} controlli non superati',
+  inUseTitle: '«{{name}}» è ancora in uso',
+  inUse_one: '{{count}} porta usa ancora questa zona. La sposti prima di eliminare la zona.',
+  inUse_other:
+    '{{count}} porte usano ancora questa zona. Le selezioni e le sposti prima di eliminare la zona.',
+  color: {
+    hint: 'Scelga un colore qui sotto o ne digiti il codice.',
+    swatches: 'Colori proposti',
+    invalid: 'Inserisca un codice di sei caratteri, come #5B9DFF.',
+    taken: '«{{name}}» ha già questo colore.',
+    usedBy: '{{colorHex}}, usato da {{name}}',
+    useUnused: 'Usa un colore libero',
+  },
+  keyGroups: {
+    title: 'Gruppi di chiavi',
+    create: 'Nuovo gruppo di chiavi',
+    edit: 'Modifica gruppo di chiavi',
+    delete: 'Elimina gruppo di chiavi',
+    namePlaceholder: 'Ad esempio Pulizie',
+    emptyTitle: 'Ancora nessun gruppo di chiavi',
+    emptyMessage:
+      'Aggiunga gruppi come inquilini o pulizie. Il piano di chiusura mostra poi quali porte aprono.',
+    emptyReadOnlyMessage: 'Il piano di chiusura appare quando un gestore aggiunge gruppi di chiavi.',
+    opensDoors_one: 'Apre {{count}} porta',
+    opensDoors_other: 'Apre {{count}} porte',
+    doorFilter: {
+      accessKeyGroupId: 'Tutte le porte apribili',
+      keyGroupId: 'Le sue porte',
+    },
+    noDoorsMessage: {
+      accessKeyGroupId: 'Le porte appaiono qui quando il piano di chiusura dà accesso a questo gruppo.',
+      keyGroupId: 'Nessuna porta ha questo gruppo come proprio gruppo di chiavi.',
+    },
+    inUse_one: 'È il gruppo di chiavi di {{count}} porta. La modifichi prima in «Le sue porte».',
+    inUse_other: 'È il gruppo di chiavi di {{count}} porte. Le modifichi prima in «Le sue porte».',
+  },
+  lockingPlan: {
+    edit: 'Modifica accessi',
+    editHint: 'Tocchi una casella. Si salva subito.',
+    keyGroupCount_one: '{{count}} gruppo',
+    keyGroupCount_other: '{{count}} gruppi',
+    opens: '{{keyGroup}} apre {{door}}',
+    doesNotOpen: '{{keyGroup}} non apre {{door}}',
+    ownKeyGroup: '«{{keyGroup}}» è il gruppo di chiavi di {{door}} e ha sempre accesso.',
+  },
+};

@@ -1,0 +1,1 @@
+export { ZonesTabScreen as default } from '@/src/components/zones/ZonesTabScreen';

@@ -1,0 +1,1 @@
+export { KeyGroupListScreen as default } from '@/src/components/key-groups/KeyGroupListScreen';

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCreateAction } from '@/src/hooks/useCreateAction';
+
+import { EmptyStateView } from '../ui/EmptyStateView';
+
+export function NoKeyGroupsView(): ReactElement {
+  const { t } = useTranslation();
+  const createAction = useCreateAction('keyGroup', t('zones.keyGroups.create'));
+  return (
+    <EmptyStateView
+      icon="key"
+      title={t('zones.keyGroups.emptyTitle')}
+      message={t(createAction ? 'zones.keyGroups.emptyMessage' : 'zones.keyGroups.emptyReadOnlyMessage')}
+      action={createAction}
+    />
+  );
+}
