@@ -22,3 +22,7 @@ export function useFloors(propertyId: string): string[] {
 export function useMeasureFloors(propertyId: string): string[] {
   return useTableFloors(propertyId, [measures]);
 }
+
+export function useDoorFloors(propertyId: string): string[] {
+  return useTableFloors(propertyId, [doors]);
+}
