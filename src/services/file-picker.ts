@@ -5,7 +5,7 @@ export type PickedFile = { uri: string; name: string };
 
 /** Opens the system's file picker, filtered by `mimeTypes`. Returns null when the user cancels. */
 export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+  const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true, base64: false });
   const asset = assets?.[0];
   return asset ? { uri: asset.uri, name: asset.name } : null;
 }
