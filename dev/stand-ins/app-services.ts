@@ -1,8 +1,9 @@
 import type { AppServices } from '@/src/services/app-services';
 
+import { BrowserPdfView } from './BrowserPdfView';
 import { browserSharing } from './sharing';
 import { createBrowserSyncServices } from './sync-services';
 
 export function createBrowserServices(apiUrl: string): AppServices {
-  return { ...createBrowserSyncServices(apiUrl), sharing: browserSharing };
+  return { ...createBrowserSyncServices(apiUrl), sharing: browserSharing, PdfView: BrowserPdfView };
 }

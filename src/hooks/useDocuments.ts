@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 
 import {
   countDocuments,
@@ -42,10 +43,9 @@ export function useComponentDocuments(
   });
 }
 
-export function useDocument(
-  propertyId: string,
-  documentId: string,
-): UseQueryResult<DocumentWithFileState | null> {
+/** Reads the document that the route's `documentId` names. */
+export function useRouteDocument(): UseQueryResult<DocumentWithFileState | null> {
+  const { propertyId, documentId } = useLocalSearchParams<{ propertyId: string; documentId: string }>();
   return useDatabaseQuery({
     key: ['document', propertyId, documentId],
     tables: DOCUMENT_TABLES,

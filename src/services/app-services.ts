@@ -1,5 +1,8 @@
+import type { ComponentType } from 'react';
+
+import type { PdfViewProps } from './pdf-view';
 import type { SharingService } from './sharing';
 import type { SyncServices } from './sync-services';
 
 /** The device capabilities that an entry point passes to `registerApp`. */
-export type AppServices = SyncServices & { sharing: SharingService };
+export type AppServices = SyncServices & { sharing: SharingService; PdfView: ComponentType<PdfViewProps> };

@@ -1,6 +1,7 @@
+import { FakePdfView } from './FakePdfView';
 import { createFakeSharing } from './fake-sharing';
 
 /** Returns stand-ins for the members of `AppServices` that are not `SyncServices`. */
 export function createScreenServices() {
-  return { sharing: createFakeSharing() };
+  return { sharing: createFakeSharing(), PdfView: FakePdfView };
 }

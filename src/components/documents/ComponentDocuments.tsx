@@ -49,7 +49,10 @@ export function ComponentDocuments({ componentId }: Props): ReactElement | null 
             leading={<IconTile icon="upload" />}
             trailing={null}
             onPress={() =>
-              router.navigate({ pathname: getCreatePath(property.id, 'document'), params: { componentId } })
+              router.navigate({
+                pathname: getCreatePath(property.id, 'document'),
+                params: { type: 'component', componentId },
+              })
             }
           />
         )}

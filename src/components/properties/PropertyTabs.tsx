@@ -15,7 +15,10 @@ import { TabScene } from '../layout/TabScene';
 export function PropertyTabs(): ReactElement {
   const { t } = useTranslation();
   const { property, isAvailable } = useCurrentProperty();
-  const tabs: TabDefinition[] = [{ name: 'measures', label: t('terms.tab.measures'), icon: 'shield' }];
+  const tabs: TabDefinition[] = [
+    { name: 'measures', label: t('terms.tab.measures'), icon: 'shield' },
+    { name: 'documents', label: t('terms.tab.documents'), icon: 'file-text' },
+  ];
 
   if (!isAvailable) {
     return <NotFoundScreen />;

@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNull, type SQL, sum } from 'drizzle-orm';
 
 import { DOCUMENT_TYPES } from '@/server/src/rules/enums';
 import { type DocumentFileState, getDocumentFileState } from '@/src/domain/document-file-state';
@@ -14,17 +14,17 @@ export type DocumentWithFileState = RowByEntity['document'] & { fileState: Docum
 
 export type DocumentGroup = { type: DocumentType; documents: DocumentWithFileState[]; totalCount: number };
 
+/** `storedCount` documents have their file on this device. */
+export type DocumentStorage = { totalCount: number; storedCount: number; totalBytes: number };
+
 type DocumentFilter = { id?: string; type?: DocumentType; componentId?: string };
 
 /** The tables that the queries in this file read. */
 export const DOCUMENT_TABLES = [documents, localFiles, keepOfflineMarks];
 
-export const isDocumentOriginal = and(
-  eq(localFiles.recordId, documents.id),
-  eq(localFiles.variant, 'original'),
-);
+const isDocumentOriginal = and(eq(localFiles.recordId, documents.id), eq(localFiles.variant, 'original'));
 
-export function buildDocumentCondition(
+function buildDocumentCondition(
   propertyId: string,
   { id, type, componentId }: DocumentFilter = {},
 ): SQL | undefined {
@@ -95,4 +95,24 @@ export async function findDocument(
 ): Promise<DocumentWithFileState | null> {
   const [document] = await listDocuments(executor, propertyId, { id: documentId }, 1);
   return document ?? null;
+}
+
+export async function getDocumentStorage(
+  executor: QueryExecutor,
+  propertyId: string,
+): Promise<DocumentStorage> {
+  const [row] = await executor
+    .select({
+      totalCount: count(),
+      storedCount: count(localFiles.fileName),
+      totalBytes: sum(documents.sizeBytes),
+    })
+    .from(documents)
+    .leftJoin(localFiles, isDocumentOriginal)
+    .where(buildDocumentCondition(propertyId));
+  return {
+    totalCount: row?.totalCount ?? 0,
+    storedCount: row?.storedCount ?? 0,
+    totalBytes: Number(row?.totalBytes ?? 0),
+  };
 }

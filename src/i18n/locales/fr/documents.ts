@@ -15,4 +15,63 @@ export const documentsMessages = {
     downloading: 'Téléchargement en attente',
     notUploaded: 'Pas encore envoyé',
   },
+  upload: 'Ajouter',
+  edit: 'Modifier le document',
+  delete: 'Supprimer le document',
+  details: 'Détails',
+  group: {
+    certificate: 'Certificats',
+    plan: 'Plans',
+    installation: 'Installation',
+    component: 'Éléments',
+    other: 'Autres',
+  },
+  emptyTitle: 'Aucun document',
+  emptyMessage: 'Gardez certificats, plans et fiches techniques à portée de tous les intervenants.',
+  emptyReadOnlyMessage: 'Les certificats et les plans apparaissent ici dès que les membres les ajoutent.',
+  file: 'Fichier',
+  files: 'Fichiers',
+  fileHint: 'Un PDF ou une image, {{maxSize}} au maximum.',
+  fileRequired: 'Choisissez un fichier ou prenez une photo.',
+  preparing: 'Préparation du fichier',
+  rejection: {
+    empty: 'Le fichier choisi est vide. Enregistrez-le ou téléchargez-le à nouveau.',
+    tooLarge: 'Le fichier choisi dépasse {{maxSize}} ({{size}}). Compressez-le ou divisez-le.',
+    unsupportedType:
+      'Le fichier choisi n’est pas au format PDF, JPEG, PNG, WebP ou HEIC. Enregistrez-le d’abord en PDF.',
+  },
+  expiryHint: 'Vide si sans échéance',
+  validUntil: 'Valable jusqu’au',
+  addedAt: 'Ajouté : {{time}}',
+  uploadFailedMessage: 'Le fichier n’a pas pu être envoyé. Il reste sur ce téléphone.',
+  uploadRejectedMessage: 'Le serveur a refusé le fichier. La raison figure sous « Non enregistré ».',
+  offline: {
+    title: 'Documents hors ligne',
+    keep: 'Garder hors ligne',
+    keepAll: 'Tout garder hors ligne',
+    explanation:
+      'Ayez tous les documents de cet immeuble sur ce téléphone, même sans réseau. Les nouveaux se téléchargent automatiquement.',
+    stored: '{{storedCount}} sur {{totalCount}} sur ce téléphone',
+    keptWithProperty:
+      'Tous les documents de cet immeuble sont gardés hors ligne. Vous pouvez modifier ce choix en haut de l’onglet Documents.',
+  },
+  viewer: {
+    page: 'Page {{pageNumber}} sur {{pageCount}}',
+    downloading: 'Téléchargement de {{size}}',
+    shareFile: 'Partager le fichier',
+    passwordProtectedTitle: 'Protégé par mot de passe',
+    passwordProtectedMessage: 'Partagez ce PDF avec une autre application et saisissez-y son mot de passe.',
+    unreadableTitle: 'Affichage impossible',
+    unreadableMessage: 'Le fichier est peut-être endommagé. Partagez-le pour essayer une autre application.',
+    notOnDeviceTitle: 'Pas sur ce téléphone',
+    offlineMessage:
+      'Il faut une connexion pour ouvrir ce fichier. Avec « Garder hors ligne », il se télécharge dès que vous en avez une.',
+    notUploadedMessage:
+      '{{name}} a ajouté ce document, mais le fichier est encore sur son téléphone. Il s’ouvrira ici dès son arrivée.',
+  },
+  coverage: {
+    title: 'S’applique à',
+    emptyTitle: 'Pas encore lié',
+    emptyMessage: 'Les portes, éléments et mesures qui citent ce certificat apparaissent ici.',
+  },
 };
