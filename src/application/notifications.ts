@@ -3,10 +3,14 @@ import { Mutex } from 'async-mutex';
 import { isManagerRole } from '@/server/src/rules/permissions';
 import type { QueryExecutor } from '@/src/database/local-database';
 import { listUserProperties } from '@/src/database/repositories/properties';
-import { listReminders, type ReminderDetails } from '@/src/database/repositories/reminders';
+import { listReminders, REMINDER_TABLES, type ReminderDetails } from '@/src/database/repositories/reminders';
+import { memberships, properties } from '@/src/database/schema/records';
 import type { PushService, ReminderNotification } from '@/src/services/push-service';
 
 export type NotifiedReminder = ReminderDetails & { propertyName: string };
+
+/** The tables that `listNotifiedReminders` reads. */
+export const NOTIFIED_REMINDER_TABLES = [...REMINDER_TABLES, properties, memberships];
 
 const schedulingMutex = new Mutex();
 

@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { canEditRecord } from '@/server/src/rules/permissions';
+import { FormRecordLoader } from '@/src/components/form/FormRecordLoader';
+import { PermissionGate } from '@/src/components/form/PermissionGate';
+import { ReminderForm } from '@/src/components/reminders/ReminderForm';
+import { useReminder } from '@/src/hooks/useReminders';
+import { useCurrentProperty } from '@/src/hooks/useProperties';
+
+export default function EditReminderRoute(): ReactElement {
+  const { reminderId } = useLocalSearchParams<{ reminderId: string }>();
+  const { property, actor } = useCurrentProperty();
+  const query = useReminder(property.id, reminderId);
+  return (
+    <FormRecordLoader query={query}>
+      {(reminder) => (
+        <PermissionGate isAllowed={canEditRecord(actor, 'reminder', reminder)}>
+          <ReminderForm reminder={reminder} />
+        </PermissionGate>
+      )}
+    </FormRecordLoader>
+  );
+}
