@@ -1,18 +1,25 @@
 import type { Ticket, TicketPayload } from '@/src/api/generated/types.gen';
+import { zTicketPayload } from '@/src/api/generated/zod.gen';
 
 import { getCreatePath, getRecordPath } from './routes';
 
 export type TicketState = Ticket['state'];
 export type TicketLinkType = NonNullable<Ticket['linkedType']>;
-export type TicketLinkFields = Pick<Ticket, 'linkedType' | 'linkedId'>;
+export type TicketLinkValues = Pick<Ticket, 'linkedType' | 'linkedId'>;
 
 /** The states that count as an open ticket. */
 export const UNRESOLVED_STATES: readonly TicketState[] = ['open', 'in_progress'];
 
 export const HELP_PATH = '/help';
 
-export const NEW_TICKET_VALUES: TicketPayload = {
-  kind: 'work',
+export const ticketLinkSchema = zTicketPayload.pick({ linkedType: true, linkedId: true });
+
+export const ticketFormSchema = zTicketPayload.refine(
+  ({ linkedType, linkedId }) => linkedType === null || linkedId !== null,
+  { path: ['linkedId'] },
+);
+
+export const NEW_TICKET_VALUES: Omit<TicketPayload, 'kind'> = {
   title: '',
   description: '',
   priority: 'normal',

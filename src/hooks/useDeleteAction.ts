@@ -8,10 +8,17 @@ import { type Action, useAction } from './useAction';
 import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
 
-type DeleteOptions = { entity: EditableEntity; record: RecordKey; name: string; onDeleted: () => void };
+type DeleteOptions = {
+  entity: EditableEntity;
+  record: RecordKey;
+  name: string;
+  /** Replaces the note that the record can be restored. */
+  message?: string;
+  onDeleted: () => void;
+};
 
 /** Asks for confirmation, naming the record, and soft-deletes it. */
-export function useDeleteAction({ entity, record, name, onDeleted }: DeleteOptions): Action {
+export function useDeleteAction({ entity, record, name, message, onDeleted }: DeleteOptions): Action {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { showDialog } = useFeedback();
@@ -19,7 +26,7 @@ export function useDeleteAction({ entity, record, name, onDeleted }: DeleteOptio
   return useAction(async () => {
     const isConfirmed = await showDialog({
       title: t('common.deleteTitle', { name }),
-      message: t('common.deleteMessage', { dayCount: RETENTION_DAYS }),
+      message: message ?? t('common.deleteMessage', { dayCount: RETENTION_DAYS }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -1,15 +1,16 @@
 import { and, desc, eq, inArray, notExists, sql } from 'drizzle-orm';
 
 import { buildFailureTicketFields } from '@/server/src/rules/inspections';
-import type { Ticket } from '@/src/api/generated/types.gen';
 
+import { getDerivedColumns } from '../derived-columns';
 import type { QueryExecutor } from '../local-database';
 import { outboxEntries } from '../schema/outbox';
 import { inspections, type RowByEntity, tickets } from '../schema/records';
 
-function deriveTicket(inspection: RowByEntity['inspection']): Ticket {
+function deriveTicket(inspection: RowByEntity['inspection']): RowByEntity['ticket'] {
+  const fields = buildFailureTicketFields(inspection);
   return {
-    ...buildFailureTicketFields(inspection),
+    ...fields,
     id: inspection.ticketId,
     scopeId: inspection.scopeId,
     propertyId: inspection.propertyId,
@@ -17,6 +18,9 @@ function deriveTicket(inspection: RowByEntity['inspection']): Ticket {
     createdAt: inspection.updatedAt,
     updatedAt: inspection.updatedAt,
     deletedAt: null,
+    isPending: true,
+    isStale: false,
+    searchText: getDerivedColumns('ticket', fields).searchText ?? '',
   };
 }
 
@@ -24,7 +28,7 @@ function deriveTicket(inspection: RowByEntity['inspection']): Ticket {
  * Returns the failure tickets that this device has caused and not pulled yet, newest first. Acknowledged entries
  * count too, so that a ticket does not disappear between the push and the pull.
  */
-export async function listDerivedTickets(executor: QueryExecutor): Promise<Ticket[]> {
+export async function listDerivedTickets(executor: QueryExecutor): Promise<RowByEntity['ticket'][]> {
   const failedInspectionIds = executor
     .select({ id: outboxEntries.recordId })
     .from(outboxEntries)

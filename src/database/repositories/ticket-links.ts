@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 
-import type { TicketLinkFields, TicketLinkType } from '@/src/domain/tickets';
+import type { TicketLinkValues, TicketLinkType } from '@/src/domain/tickets';
 
 import type { QueryExecutor } from '../local-database';
 import type { LinkOption } from './link-options';
@@ -48,7 +48,7 @@ export function listTicketLinkOptions(
 /** Returns the records that `tickets` link to. A link to a deleted record reads as empty. */
 export async function listTicketLinks(
   executor: QueryExecutor,
-  tickets: TicketLinkFields[],
+  tickets: TicketLinkValues[],
 ): Promise<TicketLink[]> {
   const linkedIds = tickets.flatMap((ticket) => ticket.linkedId ?? []);
   const links: TicketLink[] = [];

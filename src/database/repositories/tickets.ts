@@ -1,7 +1,6 @@
 import { and, count, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { Ticket } from '@/src/api/generated/types.gen';
 import { matchesSearch, splitSearchTerms } from '@/src/domain/search-terms';
 import { type TicketState, UNRESOLVED_STATES } from '@/src/domain/tickets';
 
@@ -10,10 +9,9 @@ import { listDerivedTickets } from './derived-tickets';
 import { type MessageRow, NEWEST_MESSAGE_FIRST } from './messages';
 import { listTicketLinks, TICKET_LINK_TABLES, type TicketLink } from './ticket-links';
 import { chatReadMarks } from '../schema/chat-read-marks';
-import { inspections, messages, tickets } from '../schema/records';
+import { inspections, messages, type RowByEntity, tickets } from '../schema/records';
 
-export type TicketView = Ticket & {
-  isPending: boolean;
+export type TicketView = RowByEntity['ticket'] & {
   /** Derived from a failed inspection, and read-only until the server's ticket arrives. */
   isDerived: boolean;
   link: TicketLink | null;
@@ -40,7 +38,7 @@ export const TICKET_TABLES = [...TICKET_COUNT_TABLES, ...TICKET_LINK_TABLES, mes
 
 const EXACT_FILTER_FIELDS = ['id', 'state', 'assigneeId', 'linkedId'] as const;
 
-const DERIVED_VIEW_FIELDS = { isPending: true, isDerived: true, lastMessage: null, lastReadMessageSeq: null };
+const DERIVED_VIEW_FIELDS = { isDerived: true, lastMessage: null, lastReadMessageSeq: null };
 
 const lastMessages = alias(messages, 'last_messages');
 
@@ -55,10 +53,10 @@ function buildFilterCondition(propertyId: string | null, filter: TicketFilter): 
   );
 }
 
-function matchesFilter(ticket: Ticket, filter: TicketFilter): boolean {
+function matchesFilter(ticket: RowByEntity['ticket'], filter: TicketFilter): boolean {
   return (
     EXACT_FILTER_FIELDS.every((field) => !filter[field] || ticket[field] === filter[field]) &&
-    matchesSearch(`${ticket.title} ${ticket.description}`, filter.searchText ?? '')
+    matchesSearch(ticket.searchText, filter.searchText ?? '')
   );
 }
 

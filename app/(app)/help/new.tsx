@@ -1,0 +1,1 @@
+export { SupportTicketForm as default } from '@/src/components/help/SupportTicketForm';

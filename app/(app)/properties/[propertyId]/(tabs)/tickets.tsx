@@ -1,0 +1,1 @@
+export { TicketListScreen as default } from '@/src/components/tickets/TicketListScreen';
