@@ -10,7 +10,6 @@ import type { AppDependencies } from './context.ts';
 import type { DomainEvents } from './events.ts';
 import { buildLoggerOptions } from './logging.ts';
 import { authRoutes } from './modules/auth/routes.ts';
-import { callRoutes } from './modules/calls/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { importRoutes } from './modules/imports/routes.ts';
@@ -58,7 +57,6 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   await app.register(syncRoutes);
   await app.register(invitationRoutes);
   await app.register(fileRoutes);
-  await app.register(callRoutes);
   await app.register(importRoutes);
   await app.register(reportRoutes);
 

@@ -21,7 +21,7 @@ const addressRangeSchema = z.union(
   'Expected an IP address or a CIDR range',
 );
 
-const configSchema = z.object({
+const variablesSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
@@ -45,6 +45,11 @@ const configSchema = z.object({
     z.array(z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/)),
   ),
 });
+
+const configSchema = variablesSchema.refine(
+  ({ ICE_SERVER_URLS, TURN_SECRET }) => TURN_SECRET || !ICE_SERVER_URLS.some((url) => url.startsWith('turn')),
+  { path: ['TURN_SECRET'], error: 'Required when ICE_SERVER_URLS contains a TURN server' },
+);
 
 export type Config = z.infer<typeof configSchema>;
 

@@ -10,5 +10,7 @@ export type DomainEvents = EventEmitter<{
   scopeListChanged: [{ userId: string }];
   messageCreated: [RecordByEntity['message']];
   membershipEnded: [{ propertyId: string; userId: string }];
+  /** A participant has joined or left the property's call, or has changed its media state. */
+  callChanged: [{ propertyId: string }];
   sessionEnded: [{ sessionId: string }];
 }>;

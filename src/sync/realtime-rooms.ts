@@ -1,5 +1,6 @@
 import { logUnexpectedError } from '@/src/api/errors';
 import {
+  zCallStatusEvent,
   zDataChangedEvent,
   zMessage,
   zPresenceUpdateEvent,
@@ -25,7 +26,7 @@ export class RealtimeRooms {
     const { socket, presenceStore } = this.context;
     return [
       socket.subscribeToConnection((isSocketConnected) => {
-        presenceStore.setState({ isSocketConnected, presenceByPropertyId: {} });
+        presenceStore.setState({ isSocketConnected, presenceByPropertyId: {}, callParticipantsByPropertyId: {} });
         this.joinedIds.clear();
         if (isSocketConnected) {
           // The cycle lists the scopes, which joins their rooms.
@@ -43,6 +44,11 @@ export class RealtimeRooms {
       socket.subscribeToEvent('presence:update', zPresenceUpdateEvent, (presence) =>
         presenceStore.setState(({ presenceByPropertyId }) => ({
           presenceByPropertyId: { ...presenceByPropertyId, [presence.propertyId]: presence },
+        })),
+      ),
+      socket.subscribeToEvent('call:status', zCallStatusEvent, ({ propertyId, participants }) =>
+        presenceStore.setState(({ callParticipantsByPropertyId }) => ({
+          callParticipantsByPropertyId: { ...callParticipantsByPropertyId, [propertyId]: participants },
         })),
       ),
     ];

@@ -1,6 +1,8 @@
 import fastifyPlugin from 'fastify-plugin';
 import { Server } from 'socket.io';
 
+import { registerCallHandlers } from '../modules/calls/handlers.ts';
+import { trackCallStatus } from '../modules/calls/status.ts';
 import { forwardDomainEvents } from '../modules/realtime/domain-events.ts';
 import { authenticateSockets } from '../modules/realtime/handshake.ts';
 import { connectPostgresAdapter } from '../modules/realtime/postgres-adapter.ts';
@@ -13,6 +15,7 @@ import { registerTicketHandlers } from '../modules/realtime/ticket-handlers.ts';
 function registerSocketHandlers(socketContext: SocketContext): void {
   registerPropertyHandlers(socketContext);
   registerTicketHandlers(socketContext);
+  registerCallHandlers(socketContext);
 }
 
 /** Serves Socket.IO once the app listens. Without HTTP polling, a load balancer needs no sticky sessions. */
@@ -26,6 +29,7 @@ export const realtimePlugin = fastifyPlugin(async (app) => {
   app.addHook('onListen', async () => {
     disconnectAdapter = connectPostgresAdapter(io, context);
     trackPresence(io, context);
+    trackCallStatus(io, context);
     forwardDomainEvents(io, context);
   });
   app.addHook('preClose', () => io.close());

@@ -19,6 +19,7 @@ export function authenticateSockets(io: RealtimeServer, context: AppContext): vo
         sessionId,
         isSupportUser: isSupportUser(context.config, user),
         scopeIdByRoom: {},
+        call: null,
       };
       next();
     } catch (error) {

@@ -7,8 +7,16 @@ import { canReadScope } from '../sync/access.ts';
 /** Holds the sockets of the SUPPORT_EMAILS accounts. */
 export const SUPPORT_ROOM = 'support';
 
-export function getRoomName(kind: 'property' | 'ticket' | 'user' | 'session', id: string): string {
+type RoomKind = 'property' | 'ticket' | 'user' | 'session' | 'call' | 'participant';
+
+export function getRoomName(kind: RoomKind, id: string): string {
   return `${kind}:${id}`;
+}
+
+/** Returns undefined when `room` is of another kind. */
+export function parseRoomId(kind: RoomKind, room: string): string | undefined {
+  const prefix = getRoomName(kind, '');
+  return room.startsWith(prefix) ? room.slice(prefix.length) : undefined;
 }
 
 export async function leaveScopeRoom(socket: RealtimeSocket, room: string): Promise<RoomResponse> {
