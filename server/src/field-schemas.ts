@@ -24,3 +24,5 @@ function hasFourDigitYear(value: string): boolean {
 
 export const calendarDateSchema = z.iso.date().refine(hasFourDigitYear);
 export const timestampSchema = z.iso.datetime().refine(hasFourDigitYear);
+
+export const binarySchema = z.unknown().meta({ type: 'string', format: 'binary' });

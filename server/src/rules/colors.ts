@@ -54,13 +54,18 @@ function generateLightColor(index: number): string {
   return `#${channels.join('')}`.toUpperCase();
 }
 
-/** Returns the first unused swatch, or a generated color when all swatches are in use. */
-export function findUnusedColor(usedColors: readonly string[]): string {
+/** Yields the unused swatches, then generated colors, each at most once. */
+export function* generateUnusedColors(usedColors: readonly string[]): Generator<string, never> {
   const usedColorSet = new Set(usedColors.map((color) => color.toUpperCase()));
   for (let index = 0; ; index += 1) {
     const color = COLOR_SWATCHES[index] ?? generateLightColor(index);
     if (!usedColorSet.has(color)) {
-      return color;
+      yield color;
     }
+    usedColorSet.add(color);
   }
+}
+
+export function findUnusedColor(usedColors: readonly string[]): string {
+  return generateUnusedColors(usedColors).next().value;
 }

@@ -5,13 +5,12 @@ import { z } from 'zod';
 import { openFile } from './download.ts';
 import { uploadFile } from './upload.ts';
 import { ApiError, errorResponseSchema } from '../../errors.ts';
-import { idSchema } from '../../field-schemas.ts';
+import { binarySchema, idSchema } from '../../field-schemas.ts';
 import { FILE_ENTITIES } from '../../rules/enums.ts';
 import { MAX_UPLOAD_BYTES } from '../../rules/limits.ts';
 
 const MULTIPART_LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 2, fieldSize: 100 };
 
-const binarySchema = z.unknown().meta({ type: 'string', format: 'binary' });
 const uploadTargetSchema = z.object({ entity: z.enum(FILE_ENTITIES), recordId: idSchema });
 const uploadResponseSchema = z.object({ storageKey: z.string() }).meta({ id: 'UploadResponse' });
 
