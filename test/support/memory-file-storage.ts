@@ -33,15 +33,9 @@ export class MemoryFileStorage implements FileStorage {
   }
 
   async importFile(temporaryUri, fileName) {
-<<<<<<< Updated upstream
     const storedFileName = temporaryUri.replace('file:///files/', '');
     const content =
       this.contentsByTemporaryUri.get(temporaryUri) ?? this.contentsByFileName.get(storedFileName);
-=======
-    const content =
-      this.contentsByTemporaryUri.get(temporaryUri) ??
-      this.contentsByFileName.get(temporaryUri.replace('file:///files/', ''));
->>>>>>> Stashed changes
     if (!content) {
       throw new Error(`temporaryUri ${temporaryUri} was not created with addTemporaryFile`);
     }
