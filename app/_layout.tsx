@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
 import { AppProviders } from '@/src/components/AppProviders';
-import { LanguageController } from '@/src/components/settings/LanguageController';
+import { BackgroundEffects } from '@/src/components/BackgroundEffects';
 import { useSession } from '@/src/hooks/useSession';
 
 export { CrashScreen as ErrorBoundary } from '@/src/components/layout/CrashScreen';
@@ -33,7 +33,7 @@ function SessionStack(): ReactElement {
 export default function AppLayout(): ReactElement {
   return (
     <AppProviders>
-      <LanguageController />
+      <BackgroundEffects />
       <SessionStack />
     </AppProviders>
   );

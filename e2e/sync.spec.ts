@@ -33,7 +33,12 @@ async function findMembership(owner, property, member) {
   return memberships.find((membership) => membership.userId === member.id);
 }
 
-test('acceptance check 10: a title edited offline on two devices keeps one value, with the other in the history and a notice', async ({ openDevice, owner, property, createMember }) => {
+test('acceptance check 10: a title edited offline on two devices keeps one value, with the other in the history and a notice', async ({
+  openDevice,
+  owner,
+  property,
+  createMember,
+}) => {
   await createRecord(owner, property.id, 'measure', { title: 'Cable seal' });
   const firstDevice = await openDevice(owner);
   const secondDevice = await openDevice(await createMember({ role: 'manager', displayName: 'Marc Favre' }));
@@ -51,15 +56,24 @@ test('acceptance check 10: a title edited offline on two devices keeps one value
     await clickButton(page, 'View');
     await expect(page.getByRole('heading', { name: 'Tray seal EI90' })).toBeVisible();
     await expect(page.getByText('Changed on two devices: Title.')).toBeVisible();
-    await expect(page.getByTestId('history-row').first()).toContainText(/Title replaced.*Seal, plant room.*Tray seal EI90.*Marc Favre/);
+    await expect(page.getByTestId('history-row').first()).toContainText(
+      /Title replaced.*Seal, plant room.*Tray seal EI90.*Marc Favre/,
+    );
   }
 });
 
-test('a demoted member delivers the rejected measure and its photo once the role is back', async ({ openDevice, owner, property, createMember }) => {
+test('a demoted member delivers the rejected measure and its photo once the role is back', async ({
+  openDevice,
+  owner,
+  property,
+  createMember,
+}) => {
   const member = await createMember({ role: 'trade', trade: 'fire' });
   const device = await openDevice(member);
   await createMeasureOffline(device);
-  const membership = await updateRecord(owner, 'membership', await findMembership(owner, property, member), { role: 'viewer' });
+  const membership = await updateRecord(owner, 'membership', await findMembership(owner, property, member), {
+    role: 'viewer',
+  });
   await device.goOnline();
   await expect(device.page.getByRole('alertdialog')).toContainText('Your role does not allow this.');
   await clickButton(device.page, 'Review');
@@ -67,11 +81,18 @@ test('a demoted member delivers the rejected measure and its photo once the role
   await updateRecord(owner, 'membership', membership, { role: 'trade' });
   await clickButton(device.page, 'Retry');
 
-  await expect.poll(() => pullRecords(owner, property.id, 'photo')).toMatchObject([{ storageKey: expect.any(String) }]);
+  await expect
+    .poll(() => pullRecords(owner, property.id, 'photo'))
+    .toMatchObject([{ storageKey: expect.any(String) }]);
   expect(await pullRecords(owner, property.id, 'measure')).toMatchObject([{ title: 'Seal 1/2' }]);
 });
 
-test('a removed member reaches "Not saved" from the property list and shares the photo', async ({ openDevice, owner, property, createMember }) => {
+test('a removed member reaches "Not saved" from the property list and shares the photo', async ({
+  openDevice,
+  owner,
+  property,
+  createMember,
+}) => {
   const member = await createMember({ role: 'trade', trade: 'fire' });
   const device = await openDevice(member);
   const { page } = device;
@@ -84,7 +105,10 @@ test('a removed member reaches "Not saved" from the property list and shares the
 
   await clickButton(page, 'Review');
   await clickButton(page, 'Share');
-  const [download] = await Promise.all([page.waitForEvent('download'), page.getByRole('dialog').getByText('Photo 1').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('dialog').getByText('Photo 1').click(),
+  ]);
 
   expect(download.suggestedFilename()).toBe('Photo 1 - Seal 1 2.jpg');
 });

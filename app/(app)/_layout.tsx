@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { useRejectionDialog } from '@/src/hooks/useRejectionDialog';
+import { useNotificationTaps } from '@/src/hooks/useReminderNotifications';
 import { CurrentUserContext, useSession } from '@/src/hooks/useSession';
 
 // A boundary below the root keeps the sync engine running when a screen crashes.
@@ -13,6 +14,7 @@ export const unstable_settings = { anchor: 'index' };
 export default function SignedInLayout(): ReactElement | null {
   const { user } = useSession();
   useRejectionDialog();
+  useNotificationTaps();
   if (!user) {
     return null;
   }

@@ -4,6 +4,12 @@ import type { Device } from './device';
 export async function addVirtualAuthenticator({ cdpSession }: Device) {
   await cdpSession.send('WebAuthn.enable');
   await cdpSession.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
 }

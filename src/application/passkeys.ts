@@ -1,4 +1,9 @@
-import { postPasskey, postPasskeyVerification, postRegistrationOptions, postSignInOptions } from '@/src/api/passkey-routes';
+import {
+  postPasskey,
+  postPasskeyVerification,
+  postRegistrationOptions,
+  postSignInOptions,
+} from '@/src/api/passkey-routes';
 import { createCredential, getCredential } from '@/src/services/passkey-prompt';
 
 import type { AppRuntime } from './app-runtime';
@@ -13,7 +18,10 @@ export async function registerPasskey({ apiClient }: AppRuntime, name: string): 
 }
 
 /** Does nothing when the user dismisses the prompt. */
-export async function signInWithPasskey(runtime: AppRuntime, confirmAccountSwitch: AccountSwitchConfirmation): Promise<void> {
+export async function signInWithPasskey(
+  runtime: AppRuntime,
+  confirmAccountSwitch: AccountSwitchConfirmation,
+): Promise<void> {
   const credential = await getCredential(await postSignInOptions(runtime.apiClient));
   if (credential) {
     const response = await postPasskeyVerification(runtime.apiClient, { credential });

@@ -14,13 +14,14 @@ import type {
 } from '@/src/api/generated/types.gen';
 import { writeStoredTokens } from '@/src/api/stored-tokens';
 import { clearDatabase } from '@/src/database/clear-database';
+import { countMeasureDrafts } from '@/src/database/repositories/measure-drafts';
 import { findStoredUser, saveStoredUser } from '@/src/database/repositories/stored-user';
 import { getSyncCounts } from '@/src/database/repositories/sync-counts';
 import { loadSyncStatus } from '@/src/sync/sync-status';
 
 import type { AppRuntime } from './app-runtime';
 
-/** `unsyncedCount` counts records and files. */
+/** `unsyncedCount` counts records, files and measure drafts. */
 export type UnsavedChangeCounts = { unsyncedCount: number; rejectedCount: number };
 
 /** Asks whether to delete the previous user's unsaved changes. */
@@ -29,8 +30,10 @@ export type AccountSwitchConfirmation = (counts: UnsavedChangeCounts) => Promise
 /** Counts what a sign-out or an account switch would delete for good. */
 export async function countUnsavedChanges({ database }: AppRuntime): Promise<UnsavedChangeCounts> {
   const counts = await database.runTransaction(getSyncCounts);
+  const draftCount = await countMeasureDrafts(database);
   return {
-    unsyncedCount: counts.pendingChangeCount + counts.pendingUploadCount + counts.failedUploadCount,
+    unsyncedCount:
+      counts.pendingChangeCount + counts.pendingUploadCount + counts.failedUploadCount + draftCount,
     rejectedCount: counts.rejectedChangeCount,
   };
 }

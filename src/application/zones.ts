@@ -18,7 +18,9 @@ const compartmentPairSchema = zDoorPayload.pick({ compartmentAId: true, compartm
 /** Returns the doors that were rejected because the server lacked the zone, and those doors' accesses. */
 function listDependentRecordIds(changes: RejectedChange[], zoneId: string): string[] {
   const orphans = changes.filter(({ code }) => code === 'parent_deleted');
-  const doorIds = orphans.filter(({ snapshot }) => snapshot.zoneId === zoneId).map(({ recordId }) => recordId);
+  const doorIds = orphans
+    .filter(({ snapshot }) => snapshot.zoneId === zoneId)
+    .map(({ recordId }) => recordId);
   const accessIds = orphans
     .filter(({ snapshot }) => doorIds.includes(String(snapshot.doorId)))
     .map(({ recordId }) => recordId);

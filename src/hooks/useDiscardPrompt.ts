@@ -4,21 +4,27 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from './useFeedback';
 
-/** Asks for confirmation before the screen closes, whether by button, back gesture or Android's back button. */
-export function useDiscardPrompt(hasUnsavedChanges: boolean, onDiscard?: () => void): void {
+/** The returned function resolves to true when the user agrees to discard their input. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showDialog } = useFeedback();
-
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await showDialog({
+  return () =>
+    showDialog({
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),
       confirmLabel: t('common.discard'),
       cancelLabel: t('common.keepEditing'),
       isDestructive: true,
     });
-    if (isConfirmed) {
+}
+
+/** Asks for confirmation before the screen closes, whether by button, back gesture or Android's back button. */
+export function useDiscardPrompt(hasUnsavedChanges: boolean, onDiscard?: () => void): void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (await confirmDiscard()) {
       onDiscard?.();
       navigation.dispatch(data.action);
     }

@@ -15,11 +15,19 @@ export function useFileCache(): FileCache {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { showDialog } = useFeedback();
-  const query = useDatabaseQuery({ key: ['cacheUsage'], tables: [localFiles, keepOfflineMarks, deviceValues], read: getCacheUsage });
+  const query = useDatabaseQuery({
+    key: ['cacheUsage'],
+    tables: [localFiles, keepOfflineMarks, deviceValues],
+    read: getCacheUsage,
+  });
   const setLimit = useAction((limitBytes: number) => setCacheLimit(runtime, limitBytes));
 
   const clearCache = useAction(async () => {
-    const isConfirmed = await showDialog({ title: t('settings.clearCacheTitle'), message: t('settings.clearCacheMessage'), confirmLabel: t('settings.clearCache') });
+    const isConfirmed = await showDialog({
+      title: t('settings.clearCacheTitle'),
+      message: t('settings.clearCacheMessage'),
+      confirmLabel: t('settings.clearCache'),
+    });
     if (isConfirmed) {
       await clearFileCache(runtime);
     }

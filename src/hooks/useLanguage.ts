@@ -5,7 +5,11 @@ import { z } from 'zod';
 import { type Locale, LOCALES } from '@/server/src/rules/enums';
 import { logUnexpectedError } from '@/src/api/errors';
 import { updateProfile } from '@/src/application/session';
-import { deleteDeviceValue, findDeviceValue, setDeviceValue } from '@/src/database/repositories/device-values';
+import {
+  deleteDeviceValue,
+  findDeviceValue,
+  setDeviceValue,
+} from '@/src/database/repositories/device-values';
 import { deviceValues } from '@/src/database/schema/device-values';
 import { findSupportedLocale, i18n } from '@/src/i18n';
 
@@ -25,8 +29,16 @@ type LanguagePreference = {
 
 export function useLanguagePreference(): LanguagePreference {
   const { database } = useRuntime();
-  const query = useDatabaseQuery({ key: ['preferredLocale'], tables: [deviceValues], read: (executor) => findDeviceValue(executor, PREFERRED_LOCALE) });
-  const { run } = useAction((locale: Locale | null) => (locale ? setDeviceValue(database, PREFERRED_LOCALE, locale) : deleteDeviceValue(database, PREFERRED_LOCALE)));
+  const query = useDatabaseQuery({
+    key: ['preferredLocale'],
+    tables: [deviceValues],
+    read: (executor) => findDeviceValue(executor, PREFERRED_LOCALE),
+  });
+  const { run } = useAction((locale: Locale | null) =>
+    locale
+      ? setDeviceValue(database, PREFERRED_LOCALE, locale)
+      : deleteDeviceValue(database, PREFERRED_LOCALE),
+  );
   return { preferredLocale: query.data, setPreferredLocale: run };
 }
 

@@ -11,7 +11,11 @@ import { useFeedback } from './useFeedback';
 import { useRuntime } from './useRuntime';
 import { useCurrentUser } from './useSession';
 
-type PasskeyManagement = { query: UseQueryResult<Passkey[]>; addPasskey: Action; removePasskey: Action<Passkey> };
+type PasskeyManagement = {
+  query: UseQueryResult<Passkey[]>;
+  addPasskey: Action;
+  removePasskey: Action<Passkey>;
+};
 
 /** Passkeys are read from the server, so this needs a connection. */
 export function usePasskeys(): PasskeyManagement {
@@ -19,7 +23,10 @@ export function usePasskeys(): PasskeyManagement {
   const runtime = useRuntime();
   const user = useCurrentUser();
   const { showDialog } = useFeedback();
-  const query = useQuery({ queryKey: ['passkeys', user.id], queryFn: async () => (await getPasskeys(runtime.apiClient)).passkeys });
+  const query = useQuery({
+    queryKey: ['passkeys', user.id],
+    queryFn: async () => (await getPasskeys(runtime.apiClient)).passkeys,
+  });
 
   const addPasskey = useAction(async () => {
     await registerPasskey(runtime, Constants.deviceName || t('settings.passkeys.defaultName'));

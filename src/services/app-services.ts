@@ -1,8 +1,13 @@
 import type { ComponentType } from 'react';
 
 import type { PdfViewProps } from './pdf-view';
+import type { PushService } from './push-service';
 import type { SharingService } from './sharing';
 import type { SyncServices } from './sync-services';
 
 /** The device capabilities that an entry point passes to `registerApp`. */
-export type AppServices = SyncServices & { sharing: SharingService; PdfView: ComponentType<PdfViewProps> };
+export type AppServices = SyncServices & {
+  sharing: SharingService;
+  push: PushService;
+  PdfView: ComponentType<PdfViewProps>;
+};

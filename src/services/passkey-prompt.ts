@@ -1,7 +1,12 @@
 import * as Passkeys from 'react-native-passkeys';
 
 import { CodedError } from '@/src/api/errors';
-import type { PasskeyRegistrationOptions, PasskeyRegistrationRequest, PasskeySignInOptions, PasskeySignInRequest } from '@/src/api/generated/types.gen';
+import type {
+  PasskeyRegistrationOptions,
+  PasskeyRegistrationRequest,
+  PasskeySignInOptions,
+  PasskeySignInRequest,
+} from '@/src/api/generated/types.gen';
 
 /** The library has no common code for a dismissed prompt: these are the texts of iOS, Android and WebAuthn. */
 const CANCELLATION_PATTERN = /User ?cancelled|NotAllowedError/i;
@@ -22,10 +27,14 @@ export function isPasskeySupported(): boolean {
   return Passkeys.isSupported();
 }
 
-export function createCredential(options: PasskeyRegistrationOptions): Promise<PasskeyRegistrationRequest['credential'] | null> {
+export function createCredential(
+  options: PasskeyRegistrationOptions,
+): Promise<PasskeyRegistrationRequest['credential'] | null> {
   return runPrompt(Passkeys.create(options));
 }
 
-export function getCredential(options: PasskeySignInOptions): Promise<PasskeySignInRequest['credential'] | null> {
+export function getCredential(
+  options: PasskeySignInOptions,
+): Promise<PasskeySignInRequest['credential'] | null> {
   return runPrompt(Passkeys.get(options));
 }

@@ -13,5 +13,9 @@ export type PresenceState = {
 export type PresenceStore = StoreApi<PresenceState>;
 
 export function createPresenceStore(): PresenceStore {
-  return createStore<PresenceState>(() => ({ isSocketConnected: false, presenceByPropertyId: {}, callParticipantsByPropertyId: {} }));
+  return createStore<PresenceState>(() => ({
+    isSocketConnected: false,
+    presenceByPropertyId: {},
+    callParticipantsByPropertyId: {},
+  }));
 }

@@ -26,7 +26,11 @@ export class RealtimeRooms {
     const { socket, presenceStore } = this.context;
     return [
       socket.subscribeToConnection((isSocketConnected) => {
-        presenceStore.setState({ isSocketConnected, presenceByPropertyId: {}, callParticipantsByPropertyId: {} });
+        presenceStore.setState({
+          isSocketConnected,
+          presenceByPropertyId: {},
+          callParticipantsByPropertyId: {},
+        });
         this.joinedIds.clear();
         if (isSocketConnected) {
           // The cycle lists the scopes, which joins their rooms.

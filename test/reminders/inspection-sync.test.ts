@@ -3,7 +3,15 @@ import { findReminder } from '@/src/database/repositories/reminders';
 import { countOpenTickets } from '@/src/database/repositories/tickets';
 import { buildReminderSubject } from '@/src/domain/inspection-form';
 
-import { createRow, deleteRow, findRow, listNotSaved, listRows, syncDevices, updateRow } from '../support/device-actions';
+import {
+  createRow,
+  deleteRow,
+  findRow,
+  listNotSaved,
+  listRows,
+  syncDevices,
+  updateRow,
+} from '../support/device-actions';
 import { setUpRealServer } from '../support/real-server';
 import { runWithClockOffset } from '../support/test-clock';
 import { dropRequest } from '../support/test-network';
@@ -26,7 +34,11 @@ async function markDoneOffline(device, { id, propertyId }, { result = 'pass', no
   device.services.network.setOnline(false);
   const subject = buildReminderSubject(await findReminder(device.database, propertyId, id));
   const photoChanges = { added: [], removedIds: [] };
-  await recordInspection(device, propertyId, subject, { answers: { checklist: [], result }, note, photoChanges });
+  await recordInspection(device, propertyId, subject, {
+    answers: { checklist: [], result },
+    note,
+    photoChanges,
+  });
 }
 
 async function reconnectDevices(...devices) {
@@ -42,7 +54,10 @@ it('derives the next due date offline without storing it', async () => {
   await markDoneOffline(member, reminder);
 
   expect(await getNextDue(member, reminder)).toBe('2027-09-01');
-  expect(await findRow(member, 'reminder', reminder.id)).toMatchObject({ nextDue: '2027-03-01', isPending: false });
+  expect(await findRow(member, 'reminder', reminder.id)).toMatchObject({
+    nextDue: '2027-03-01',
+    isPending: false,
+  });
 });
 
 it('derives the same date as the server after two offline occurrences from 31 January', async () => {
@@ -121,5 +136,7 @@ it('keeps an offline inspection whose reminder was deleted meanwhile', async () 
 
   await reconnectDevices(owner, member, owner);
 
-  expect(await listRows(owner, 'inspection')).toMatchObject([{ title: 'Fire door check', note: 'Closer adjusted' }]);
+  expect(await listRows(owner, 'inspection')).toMatchObject([
+    { title: 'Fire door check', note: 'Closer adjusted' },
+  ]);
 });

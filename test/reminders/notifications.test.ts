@@ -18,7 +18,12 @@ function listPlannedDates(dueDates, now = NOW) {
 }
 
 it('notifies 7 days before the due date, on it, and weekly afterwards', () => {
-  expect(listPlannedDates(['2027-03-01']).slice(0, 4)).toEqual(['2027-02-22', '2027-03-01', '2027-03-08', '2027-03-15']);
+  expect(listPlannedDates(['2027-03-01']).slice(0, 4)).toEqual([
+    '2027-02-22',
+    '2027-03-01',
+    '2027-03-08',
+    '2027-03-15',
+  ]);
 });
 
 it('keeps notifying weekly about a reminder that is years overdue', () => {
@@ -33,7 +38,10 @@ it.each([
 });
 
 it('plans one notification per property for 300 reminders with one due date', () => {
-  const reminders = Array.from({ length: 300 }, (_, index) => ({ propertyId: index < 280 ? 'a' : 'b', nextDue: '2027-03-01' }));
+  const reminders = Array.from({ length: 300 }, (_, index) => ({
+    propertyId: index < 280 ? 'a' : 'b',
+    nextDue: '2027-03-01',
+  }));
 
   const groups = planNotifications(reminders, NOW).filter((group) => group.date === '2027-03-01');
 

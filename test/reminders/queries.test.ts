@@ -33,7 +33,10 @@ describe('with a pending inspection of the overdue reminder', () => {
       ],
     });
     device.services.network.setOnline(false);
-    await createRow(device, TEST_PROPERTY_ID, 'inspection', { reminderId: overdueReminder.id, dueOn: '2027-03-01' });
+    await createRow(device, TEST_PROPERTY_ID, 'inspection', {
+      reminderId: overdueReminder.id,
+      dueOn: '2027-03-01',
+    });
     return device;
   }
 
@@ -48,13 +51,21 @@ describe('with a pending inspection of the overdue reminder', () => {
   it('counts by the derived due date', async () => {
     const { database } = await startDevice();
 
-    expect(await countReminders(database, FILTER, '2027-03-10')).toEqual({ overdue: 0, due: 1, upcoming: 1, paused: 1 });
+    expect(await countReminders(database, FILTER, '2027-03-10')).toEqual({
+      overdue: 0,
+      due: 1,
+      upcoming: 1,
+      paused: 1,
+    });
   });
 });
 
 it('sorts reminders of one date by door label, T2 before T10', async () => {
   const doorRecords = ['T10', 'T2', 'T1'].map((label) => buildDoor({ label }));
-  const { database } = await startSignedInDevice({ door: doorRecords, reminder: doorRecords.map(buildDoorReminder) });
+  const { database } = await startSignedInDevice({
+    door: doorRecords,
+    reminder: doorRecords.map(buildDoorReminder),
+  });
 
   const reminders = await listReminders(database, FILTER);
 
@@ -78,7 +89,12 @@ it.each([
   const { database } = await startSignedInDevice({
     door: [door],
     inspection: inspections.map((values, index) =>
-      buildRecord('inspection', { targetType: 'door', targetId: door.id, doneAt: `2027-01-0${index + 1}T08:00:00.000Z`, ...values }),
+      buildRecord('inspection', {
+        targetType: 'door',
+        targetId: door.id,
+        doneAt: `2027-01-0${index + 1}T08:00:00.000Z`,
+        ...values,
+      }),
     ),
   });
 
@@ -92,6 +108,9 @@ it.each([
   [99, 1, 999],
   [100, 0, 5],
   [0, 3, 0],
-])('calculates %i percent on time for %i overdue and %i upcoming reminders', (expected, overdue, upcoming) => {
-  expect(calculateOnTimePercent({ overdue, due: 0, upcoming, paused: 7 })).toBe(expected);
-});
+])(
+  'calculates %i percent on time for %i overdue and %i upcoming reminders',
+  (expected, overdue, upcoming) => {
+    expect(calculateOnTimePercent({ overdue, due: 0, upcoming, paused: 7 })).toBe(expected);
+  },
+);

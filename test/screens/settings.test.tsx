@@ -84,7 +84,11 @@ it('warns about an unsynced change before sign-out', async () => {
 
 it.each([
   ['returns to the sign-in screen after deleting the account', { status: 204 }, 'Send me a code'],
-  ['explains why a last owner cannot delete the account', buildErrorResponse(422, 'last_owner'), /A property needs an owner/],
+  [
+    'explains why a last owner cannot delete the account',
+    buildErrorResponse(422, 'last_owner'),
+    /A property needs an owner/,
+  ],
 ])('%s', async (_title, response, expectedText) => {
   const { network } = await openSettings();
   network.interceptRoute('DELETE /users/me', () => response);

@@ -67,18 +67,23 @@ describe('code screen', () => {
 describe('passkey', () => {
   async function failPasskeyPrompt(errorMessage) {
     const { services } = renderApp(createTestSyncServices());
-    services.network.interceptRoute('POST /auth/passkey/options', () => ({ data: { challenge: 'challenge' } }));
+    services.network.interceptRoute('POST /auth/passkey/options', () => ({
+      data: { challenge: 'challenge' },
+    }));
     Passkeys.get.mockReset().mockRejectedValue(new Error(errorMessage));
     await pressButton('Use a passkey');
     await waitFor(() => expect(Passkeys.get).toHaveBeenCalled());
     await screen.findByRole('button', { name: 'Use a passkey', busy: false, includeHiddenElements: true });
   }
 
-  it.each(['UserCancelled', 'User cancelled the passkey interaction'])('shows no error after "%s"', async (errorMessage) => {
-    await failPasskeyPrompt(errorMessage);
+  it.each(['UserCancelled', 'User cancelled the passkey interaction'])(
+    'shows no error after "%s"',
+    async (errorMessage) => {
+      await failPasskeyPrompt(errorMessage);
 
-    expect(screen.queryByText('That did not work')).not.toBeOnTheScreen();
-  });
+      expect(screen.queryByText('That did not work')).not.toBeOnTheScreen();
+    },
+  );
 
   it('points to the code when the device has no passkey', async () => {
     await failPasskeyPrompt('NoCredentials');

@@ -11,8 +11,16 @@ export function buildAccess(keyGroup, door, granted = true) {
 
 export const offices = buildRecord('zone', { name: 'Offices', colorHex: '#5B9DFF' });
 export const stores = buildRecord('zone', { name: 'Stores', colorHex: '#B48CFF' });
-export const stairwell = buildRecord('zone', { name: 'Stairwell', colorHex: '#2FD0C5', kind: 'fire_compartment' });
-export const carPark = buildRecord('zone', { name: 'Car park', colorHex: '#FF8FB8', kind: 'fire_compartment' });
+export const stairwell = buildRecord('zone', {
+  name: 'Stairwell',
+  colorHex: '#2FD0C5',
+  kind: 'fire_compartment',
+});
+export const carPark = buildRecord('zone', {
+  name: 'Car park',
+  colorHex: '#FF8FB8',
+  kind: 'fire_compartment',
+});
 export const tenants = buildRecord('keyGroup', { name: 'Tenants', colorHex: '#5B9DFF' });
 export const cleaning = buildRecord('keyGroup', { name: 'Cleaning', colorHex: '#B48CFF' });
 export const certificate = buildRecord('document', { type: 'certificate', title: 'Steel door approval' });
@@ -44,7 +52,9 @@ export const buildingRecords = {
 export function buildLargeBuildingRecords() {
   return {
     zone: [offices, stores],
-    door: Array.from({ length: 2000 }, (_, index) => buildRecord('door', { label: `T${index + 1}`, zoneId: offices.id })),
+    door: Array.from({ length: 2000 }, (_, index) =>
+      buildRecord('door', { label: `T${index + 1}`, zoneId: offices.id }),
+    ),
     keyGroup: Array.from({ length: 60 }, (_, index) => buildRecord('keyGroup', { name: `K${index + 1}` })),
   };
 }

@@ -30,4 +30,8 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 
-jest.mock('react-native-passkeys', () => ({ isSupported: jest.fn(() => true), create: jest.fn(), get: jest.fn() }));
+jest.mock('react-native-passkeys', () => ({
+  isSupported: jest.fn(() => true),
+  create: jest.fn(),
+  get: jest.fn(),
+}));

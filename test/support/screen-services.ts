@@ -1,7 +1,9 @@
-import { FakePdfView } from './FakePdfView';
+import { FakePushService } from '@/dev/stand-ins/push-service';
+
 import { createFakeSharing } from './fake-sharing';
+import { FakePdfView } from './FakePdfView';
 
 /** Returns stand-ins for the members of `AppServices` that are not `SyncServices`. */
 export function createScreenServices() {
-  return { sharing: createFakeSharing(), PdfView: FakePdfView };
+  return { sharing: createFakeSharing(), push: new FakePushService(), PdfView: FakePdfView };
 }

@@ -60,7 +60,15 @@ export function EmailScreen(): ReactElement {
         onPress={submit.run}
         testID="request-code-button"
       />
-      {isPasskeySupported() && <PillButton label={t('auth.usePasskey')} icon="key" variant="secondary" isLoading={passkeySignIn.isPending} onPress={passkeySignIn.run} />}
+      {isPasskeySupported() && (
+        <PillButton
+          label={t('auth.usePasskey')}
+          icon="key"
+          variant="secondary"
+          isLoading={passkeySignIn.isPending}
+          onPress={passkeySignIn.run}
+        />
+      )}
       <AppText variant="caption" color="tertiary" isCentered>
         {t('auth.newAccountHint')}
       </AppText>

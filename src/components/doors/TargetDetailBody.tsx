@@ -13,6 +13,8 @@ import { DocumentRow } from '../documents/DocumentRow';
 import { RecordHistory } from '../history/RecordHistory';
 import { ActionBar } from '../layout/ActionBar';
 import { ScrollContent } from '../layout/ScrollContent';
+import { CheckTargetButton } from '../reminders/CheckTargetButton';
+import { TargetChecks } from '../reminders/TargetChecks';
 import { LinkedTickets } from '../tickets/LinkedTickets';
 import { NewTicketButton } from '../tickets/NewTicketButton';
 import { RowGroup } from '../ui/RowGroup';
@@ -25,6 +27,7 @@ export function TargetDetailBody({ entity, record, children }: Props): ReactElem
   const { t } = useTranslation();
   const { actor } = useCurrentProperty();
   const { certificate } = useLinkedRecords({ certificateId: record.certificateId });
+  const target = { entity, id: record.id };
 
   return (
     <>
@@ -38,13 +41,15 @@ export function TargetDetailBody({ entity, record, children }: Props): ReactElem
             </RowGroup>
           </Section>
         )}
+        <TargetChecks target={target} />
         {entity === 'component' && <ComponentDocuments componentId={record.id} />}
         <LinkedMeasures filter={entity === 'door' ? { doorId: record.id } : { componentId: record.id }} />
         <RecordHistory entity={entity} record={record} />
       </ScrollContent>
-      {canCreateRecord(actor, 'ticket') && (
+      {canCreateRecord(actor, 'inspection') && (
         <ActionBar>
-          <NewTicketButton linkedType={entity} linkedId={record.id} />
+          {canCreateRecord(actor, 'ticket') && <NewTicketButton linkedType={entity} linkedId={record.id} />}
+          <CheckTargetButton target={target} />
         </ActionBar>
       )}
     </>

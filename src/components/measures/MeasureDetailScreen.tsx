@@ -25,6 +25,7 @@ import { ScreenContainer } from '../layout/ScreenContainer';
 import { PhotoCarousel } from '../photos/PhotoCarousel';
 import { UploadFailureNotice } from '../photos/UploadFailureNotice';
 import { RecordHeading } from '../records/RecordHeading';
+import { LinkedTickets } from '../tickets/LinkedTickets';
 import { CircleButton } from '../ui/CircleButton';
 import { MenuButton } from '../ui/MenuButton';
 
@@ -111,6 +112,7 @@ export function MeasureDetailScreen({ measure }: Props): ReactElement {
           {canEdit && <MeasureDraftNotice measureId={measure.id} onContinue={openEditor} />}
           <UploadFailureNotice photos={measure.photos} />
           <MeasureFacts measure={measure} authorName={getMemberName(measure.authorId)} />
+          <LinkedTickets linkedId={measure.id} />
           <RecordHistory entity="measure" record={measure} />
         </View>
       </ScrollView>

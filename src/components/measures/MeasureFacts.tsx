@@ -5,6 +5,7 @@ import type { MeasureWithPhotos } from '@/src/database/repositories/measures';
 import { useLinkedRecords } from '@/src/hooks/useLinks';
 import { formatTimestamp } from '@/src/i18n/format';
 
+import { DocumentRow } from '../documents/DocumentRow';
 import { RecordLinkRow } from '../records/RecordLinkRow';
 import { IconTile } from '../ui/IconTile';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
@@ -27,7 +28,7 @@ export function MeasureFacts({ measure, authorName }: Props): ReactElement {
       {component && (
         <RecordLinkRow entity="component" record={component} title={component.name} detail={component.kind} />
       )}
-      {certificate && <RecordLinkRow entity="document" record={certificate} title={certificate.title} />}
+      {certificate && <DocumentRow document={certificate} />}
       <ItemRow
         title={authorName}
         subtitle={t('measures.recordedAt', { time: formatTimestamp(measure.recordedAt) })}

@@ -17,6 +17,7 @@ import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { PillButton } from '../ui/PillButton';
 import { SurfaceCard } from '../ui/SurfaceCard';
+import { RecolorZoneButton } from '../zones/RecolorZoneButton';
 
 type Props = { item: NotSavedItem; onShare: () => void; onOpenPhoto: (index: number) => void };
 
@@ -50,6 +51,7 @@ export function NotSavedCard({ item, onShare, onOpenPhoto }: Props): ReactElemen
         </AppText>
       </View>
       <NotSavedContent item={item} onOpenPhoto={onOpenPhoto} />
+      <RecolorZoneButton change={item} />
       <View style={styles.row}>
         <PillButton
           label={t('common.retry')}

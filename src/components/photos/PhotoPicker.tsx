@@ -17,10 +17,16 @@ import { Icon } from '../ui/Icon';
 import { Section } from '../ui/Section';
 import { Touchable } from '../ui/Touchable';
 
-type Props = { photos: DisplayPhoto[]; capture: PhotoCapture; onRemove: (photo: DisplayPhoto) => void };
+type Props = {
+  photos: DisplayPhoto[];
+  capture: PhotoCapture;
+  onRemove: (photo: DisplayPhoto) => void;
+  /** Omits the heading, and takes only the width of its tiles. */
+  isCompact?: boolean;
+};
 
 /** The photo field of a form: camera, gallery, and the photos so far. */
-export function PhotoPicker({ photos, capture, onRemove }: Props): ReactElement {
+export function PhotoPicker({ photos, capture, onRemove, isCompact }: Props): ReactElement {
   const { t } = useTranslation();
   const { showDialog } = useFeedback();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
@@ -38,15 +44,13 @@ export function PhotoPicker({ photos, capture, onRemove }: Props): ReactElement 
     }
   }
 
-  return (
-    <Section
-      title={t('photos.title')}
-      detail={t('common.countOfTotal', { current: photos.length, total: capture.maxCount })}
-    >
+  const cellStyle = [styles.cell, isCompact && styles.compactCell];
+  const content = (
+    <>
       <View style={styles.grid}>
         {capture.remainingCount > 0 && (
           <>
-            <Touchable onPress={() => capture.setIsCameraOpen(true)} style={styles.cell}>
+            <Touchable onPress={() => capture.setIsCameraOpen(true)} style={cellStyle}>
               <View style={[styles.tile, styles.centered, styles.cameraTile]}>
                 <Icon name="camera" color="action" />
                 <AppText variant="badge" color="action" numberOfLines={1} adjustsFontSizeToFit>
@@ -54,7 +58,7 @@ export function PhotoPicker({ photos, capture, onRemove }: Props): ReactElement 
                 </AppText>
               </View>
             </Touchable>
-            <Touchable onPress={capture.openGallery} style={styles.cell}>
+            <Touchable onPress={capture.openGallery} style={cellStyle}>
               <View style={[styles.tile, styles.centered]}>
                 <Icon name="image" color="secondary" />
                 <AppText variant="badge" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
@@ -69,13 +73,13 @@ export function PhotoPicker({ photos, capture, onRemove }: Props): ReactElement 
             key={getPhotoKey(photo)}
             aria-label={t('photos.open', { number: index + 1 })}
             onPress={() => setViewerIndex(index)}
-            style={styles.cell}
+            style={cellStyle}
           >
             <PhotoImage photo={photo} style={styles.tile} />
           </Touchable>
         ))}
         {Array.from({ length: capture.processingCount }, (_, index) => (
-          <View key={index} style={styles.cell}>
+          <View key={index} style={cellStyle}>
             <ActivityIndicator aria-label={t('common.loading')} style={styles.tile} />
           </View>
         ))}
@@ -96,6 +100,17 @@ export function PhotoPicker({ photos, capture, onRemove }: Props): ReactElement 
           onClose={() => setViewerIndex(null)}
         />
       )}
+    </>
+  );
+
+  return isCompact ? (
+    content
+  ) : (
+    <Section
+      title={t('photos.title')}
+      detail={t('common.countOfTotal', { current: photos.length, total: capture.maxCount })}
+    >
+      {content}
     </Section>
   );
 }
@@ -103,6 +118,7 @@ export function PhotoPicker({ photos, capture, onRemove }: Props): ReactElement 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacingScale.xs },
   cell: { width: '25%', padding: spacingScale.xs },
+  compactCell: { width: 76 },
   tile: { height: 88, borderRadius: radiusScale.input, backgroundColor: colorTokens.raised },
   centered: { alignItems: 'center', justifyContent: 'center', gap: 6 },
   cameraTile: { backgroundColor: getTint(colorTokens.action) },

@@ -13,7 +13,14 @@ export function PropertyHeader(): ReactElement {
   const { property } = useCurrentProperty();
   return (
     <>
-      <PageHeader actions={<><SearchButton /><PropertyMenu /></>}>
+      <PageHeader
+        actions={
+          <>
+            <SearchButton />
+            <PropertyMenu />
+          </>
+        }
+      >
         <SyncStatusButton propertyId={property.id}>
           <AppText variant="rowTitle" numberOfLines={1}>
             {property.name}

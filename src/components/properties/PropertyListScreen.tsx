@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HELP_PATH } from '@/src/domain/tickets';
 import { usePropertyList } from '@/src/hooks/useProperties';
 import { useSyncStatus } from '@/src/hooks/useSyncStatus';
 import { getSyncState } from '@/src/stores/sync-status-store';
@@ -15,6 +16,7 @@ import { PageTitle } from '../layout/PageTitle';
 import { RecordList } from '../layout/RecordList';
 import { ScreenContainer } from '../layout/ScreenContainer';
 import { DeletedPropertiesLink } from '../recently-deleted/DeletedPropertiesLink';
+import { ChecksSummaryCard } from '../reminders/ChecksSummaryCard';
 import { SyncNotice } from '../sync/SyncNotice';
 import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { AppText } from '../ui/AppText';
@@ -42,11 +44,18 @@ export function PropertyListScreen(): ReactElement {
       <PageHeader
         leading={<BrandLogo size={32} />}
         actions={
-          <CircleButton
-            icon="settings"
-            label={t('settings.title')}
-            onPress={() => router.navigate('/settings')}
-          />
+          <>
+            <CircleButton
+              icon="help-circle"
+              label={t('tickets.help.title')}
+              onPress={() => router.navigate(HELP_PATH)}
+            />
+            <CircleButton
+              icon="settings"
+              label={t('settings.title')}
+              onPress={() => router.navigate('/settings')}
+            />
+          </>
         }
       >
         <SyncStatusButton>
@@ -69,6 +78,7 @@ export function PropertyListScreen(): ReactElement {
                   {invitations.map((invitation) => (
                     <InvitationCard key={invitation.membershipId} invitation={invitation} />
                   ))}
+                  <ChecksSummaryCard userProperties={properties} />
                 </>
               }
               footer={<DeletedPropertiesLink />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCurrentProperty } from '@/src/hooks/useProperties';
+import { useReminderCounts } from '@/src/hooks/useReminders';
 import { colorTokens } from '@/src/theme/tokens';
 
 import { PropertyHeader } from './PropertyHeader';
@@ -15,9 +16,13 @@ import { TabScene } from '../layout/TabScene';
 export function PropertyTabs(): ReactElement {
   const { t } = useTranslation();
   const { property, isAvailable } = useCurrentProperty();
+  const { overdue = 0, due = 0 } = useReminderCounts(property.id) ?? {};
   const tabs: TabDefinition[] = [
     { name: 'measures', label: t('terms.tab.measures'), icon: 'shield' },
     { name: 'documents', label: t('terms.tab.documents'), icon: 'file-text' },
+    { name: 'zones', label: t('terms.tab.zones'), icon: 'grid' },
+    { name: 'reminders', label: t('terms.tab.reminders'), icon: 'bell', badgeCount: overdue + due },
+    { name: 'tickets', label: t('terms.tab.tickets'), icon: 'message-square' },
   ];
 
   if (!isAvailable) {

@@ -11,11 +11,12 @@ import { useCurrentProperty } from '@/src/hooks/useProperties';
 import { type ReminderPage, useReminders } from '@/src/hooks/useReminders';
 import { useRowLimit } from '@/src/hooks/useRowLimit';
 
+import { NotificationPrompt } from './NotificationPrompt';
+import { OnTimeCard } from './OnTimeCard';
+import { ReminderCard } from './ReminderCard';
 import { FloatingAction } from '../layout/FloatingAction';
 import { PageTitle } from '../layout/PageTitle';
 import { type ListSection, SectionedList } from '../layout/SectionedList';
-import { OnTimeCard } from './OnTimeCard';
-import { ReminderCard } from './ReminderCard';
 import { EmptyStateView } from '../ui/EmptyStateView';
 import { FilterChip } from '../ui/FilterChip';
 import { NoMatchView } from '../ui/NoMatchView';
@@ -68,7 +69,9 @@ export function ReminderListScreen(): ReactElement {
 
   return (
     <>
-      <PageTitle title={t('terms.tab.reminders')} action={hasReminders && filterChip} />
+      <PageTitle title={t('terms.tab.reminders')} action={hasReminders && filterChip}>
+        {hasReminders && canCreateRecord(actor, 'inspection') && <NotificationPrompt />}
+      </PageTitle>
       <QueryContent query={query}>
         {(page) => (
           <SectionedList

@@ -31,9 +31,18 @@ export function PasskeyListScreen(): ReactElement {
       <ItemRow
         key={id}
         title={name}
-        subtitle={joinDetails(t('settings.passkeys.added', { date: formatCalendarDate(createdAt) }), lastUsedAt && t('settings.passkeys.lastUsed', { date: formatCalendarDate(lastUsedAt) }))}
+        subtitle={joinDetails(
+          t('settings.passkeys.added', { date: formatCalendarDate(createdAt) }),
+          lastUsedAt && t('settings.passkeys.lastUsed', { date: formatCalendarDate(lastUsedAt) }),
+        )}
         leading={<IconTile icon="key" tone="positive" />}
-        trailing={<CircleButton icon="trash-2" label={t('settings.passkeys.remove')} onPress={() => removePasskey.run(passkey)} />}
+        trailing={
+          <CircleButton
+            icon="trash-2"
+            label={t('settings.passkeys.remove')}
+            onPress={() => removePasskey.run(passkey)}
+          />
+        }
       />
     );
   }
@@ -43,12 +52,25 @@ export function PasskeyListScreen(): ReactElement {
       return <SkeletonList />;
     }
     if (query.isError) {
-      return <EmptyStateView icon="cloud-off" title={t('settings.passkeys.loadFailed')} message={getErrorMessage(query.error)} action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: query.refetch }} />;
+      return (
+        <EmptyStateView
+          icon="cloud-off"
+          title={t('settings.passkeys.loadFailed')}
+          message={getErrorMessage(query.error)}
+          action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: query.refetch }}
+        />
+      );
     }
     return (
       <ScrollContent>
         <RowGroup>{query.data.map(renderPasskey)}</RowGroup>
-        {query.data.length === 0 && <EmptyStateView icon="key" title={t('settings.passkeys.emptyTitle')} message={t(isSupported ? 'settings.passkeys.emptyMessage' : 'settings.passkeys.unsupported')} />}
+        {query.data.length === 0 && (
+          <EmptyStateView
+            icon="key"
+            title={t('settings.passkeys.emptyTitle')}
+            message={t(isSupported ? 'settings.passkeys.emptyMessage' : 'settings.passkeys.unsupported')}
+          />
+        )}
       </ScrollContent>
     );
   }
@@ -60,7 +82,12 @@ export function PasskeyListScreen(): ReactElement {
       {renderContent()}
       {query.isSuccess && isSupported && (
         <ActionBar>
-          <PillButton label={t('settings.passkeys.add')} icon="plus" isLoading={addPasskey.isPending} onPress={addPasskey.run} />
+          <PillButton
+            label={t('settings.passkeys.add')}
+            icon="plus"
+            isLoading={addPasskey.isPending}
+            onPress={addPasskey.run}
+          />
         </ActionBar>
       )}
     </ScreenContainer>

@@ -39,22 +39,58 @@ export function SettingsScreen(): ReactElement {
       <PageTitle title={t('settings.title')} />
       <ScrollContent>
         <RowGroup>
-          <ItemRow title={user.displayName} subtitle={user.email} leading={<InitialsAvatar name={user.displayName} />} onPress={() => router.navigate('/settings/profile')} />
-          <ItemRow title={t('settings.passkeys.title')} subtitle={t('settings.passkeys.hint')} leading={<IconTile icon="key" />} onPress={() => router.navigate('/settings/passkeys')} />
+          <ItemRow
+            title={user.displayName}
+            subtitle={user.email}
+            leading={<InitialsAvatar name={user.displayName} />}
+            onPress={() => router.navigate('/settings/profile')}
+          />
+          <ItemRow
+            title={t('settings.passkeys.title')}
+            subtitle={t('settings.passkeys.hint')}
+            leading={<IconTile icon="key" />}
+            onPress={() => router.navigate('/settings/passkeys')}
+          />
         </RowGroup>
         <Section title={t('settings.thisPhone')}>
           <RowGroup>
             <LanguageRow />
-            <SwitchRow title={t('settings.notifications')} subtitle={t('settings.notificationsHint')} leading={<IconTile icon="bell" />} value={notifications.isEnabled} onChange={notifications.setEnabled} />
+            <SwitchRow
+              title={t('settings.notifications')}
+              subtitle={t('settings.notificationsHint')}
+              leading={<IconTile icon="bell" />}
+              value={notifications.isEnabled}
+              onChange={notifications.setEnabled}
+            />
           </RowGroup>
         </Section>
-        {notifications.isDenied && <NoticeBanner tone="caution" icon="bell-off" message={t('settings.notificationsDenied')} action={{ label: t('settings.allow'), onPress: openSystemSettings.run }} />}
+        {notifications.isDenied && (
+          <NoticeBanner
+            tone="caution"
+            icon="bell-off"
+            message={t('settings.notificationsDenied')}
+            action={{ label: t('settings.allow'), onPress: openSystemSettings.run }}
+          />
+        )}
         <StorageSection />
         <RowGroup>
-          <ItemRow title={t('settings.signOut')} leading={<IconTile icon="log-out" />} trailing={null} onPress={signOut.run} />
-          <ItemRow title={t('settings.deleteAccount')} titleColor="critical" leading={<IconTile icon="user-x" tone="critical" />} trailing={null} onPress={deleteAccount.run} />
+          <ItemRow
+            title={t('settings.signOut')}
+            leading={<IconTile icon="log-out" />}
+            trailing={null}
+            onPress={signOut.run}
+          />
+          <ItemRow
+            title={t('settings.deleteAccount')}
+            titleColor="critical"
+            leading={<IconTile icon="user-x" tone="critical" />}
+            trailing={null}
+            onPress={deleteAccount.run}
+          />
         </RowGroup>
-        <AppText variant="caption" color="tertiary" isCentered selectable>{t('settings.version', { version: Constants.expoConfig?.version })}</AppText>
+        <AppText variant="caption" color="tertiary" isCentered selectable>
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </AppText>
       </ScrollContent>
     </ScreenContainer>
   );

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
 import { useFileCache } from '@/src/hooks/useFileCache';
 import { formatFileSize, joinDetails } from '@/src/i18n/format';
-import { colorTokens, radiusScale, spacingScale } from '@/src/theme/tokens';
+import { spacingScale } from '@/src/theme/tokens';
 
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { ItemRow } from '../ui/ItemRow';
 import { OptionSheet } from '../ui/OptionSheet';
+import { ProgressTrack } from '../ui/ProgressTrack';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 
@@ -35,19 +35,43 @@ export function StorageSection(): ReactElement | null {
         <View style={styles.usage}>
           <View style={styles.usageHeader}>
             <AppText variant="bodyStrong">{t('settings.cache')}</AppText>
-            <AppText variant="caption" color="secondary">{t('common.countOfTotal', { current: formatFileSize(cachedBytes), total: formatFileSize(limitBytes) })}</AppText>
+            <AppText variant="caption" color="secondary">
+              {t('common.countOfTotal', {
+                current: formatFileSize(cachedBytes),
+                total: formatFileSize(limitBytes),
+              })}
+            </AppText>
           </View>
-          <View><ProgressBar aria-label={t('settings.cache')} animatedValue={Math.min(cachedBytes / limitBytes, 1)} color={colorTokens.progress} style={styles.bar} /></View>
-          <AppText variant="caption" color="tertiary">{t('settings.cacheHint')}</AppText>
-          {otherUsage !== '' && <AppText variant="caption" color="tertiary">{otherUsage}</AppText>}
+          <ProgressTrack label={t('settings.cache')} progress={Math.min(cachedBytes / limitBytes, 1)} />
+          <AppText variant="caption" color="tertiary">
+            {t('settings.cacheHint')}
+          </AppText>
+          {otherUsage !== '' && (
+            <AppText variant="caption" color="tertiary">
+              {otherUsage}
+            </AppText>
+          )}
         </View>
-        <ItemRow title={t('settings.cacheLimit')} subtitle={formatFileSize(limitBytes)} leading={<IconTile icon="hard-drive" />} onPress={() => setIsLimitSheetOpen(true)} />
-        <ItemRow title={t('settings.clearCache')} leading={<IconTile icon="trash" />} trailing={null} onPress={clearCache.run} />
+        <ItemRow
+          title={t('settings.cacheLimit')}
+          subtitle={formatFileSize(limitBytes)}
+          leading={<IconTile icon="hard-drive" />}
+          onPress={() => setIsLimitSheetOpen(true)}
+        />
+        <ItemRow
+          title={t('settings.clearCache')}
+          leading={<IconTile icon="trash" />}
+          trailing={null}
+          onPress={clearCache.run}
+        />
       </RowGroup>
       {isLimitSheetOpen && (
         <OptionSheet
           title={t('settings.cacheLimit')}
-          options={LIMIT_OPTIONS_BYTES.map((sizeBytes) => ({ value: String(sizeBytes), label: formatFileSize(sizeBytes) }))}
+          options={LIMIT_OPTIONS_BYTES.map((sizeBytes) => ({
+            value: String(sizeBytes),
+            label: formatFileSize(sizeBytes),
+          }))}
           value={String(limitBytes)}
           onSelect={(value) => setLimit.run(Number(value))}
           onClose={() => setIsLimitSheetOpen(false)}
@@ -59,6 +83,10 @@ export function StorageSection(): ReactElement | null {
 
 const styles = StyleSheet.create({
   usage: { gap: spacingScale.sm, paddingVertical: spacingScale.lg },
-  usageHeader: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  bar: { height: 6, borderRadius: radiusScale.round },
+  usageHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -10,7 +10,7 @@ import { PillButton } from '../ui/PillButton';
 
 type Props = { change: RejectedChange };
 
-/** Replaces "Retry" for a change that was rejected with `zone_color_taken`. */
+/** Renders nothing unless `change` was rejected with `zone_color_taken`. */
 export function RecolorZoneButton({ change }: Props): ReactElement | null {
   const { t } = useTranslation();
   const runtime = useRuntime();

@@ -1,18 +1,23 @@
+import { like } from 'drizzle-orm';
+
 import { type MeasureDraft, measureDraftSchema } from '@/src/domain/measure-form';
 
-import type { QueryExecutor } from '../local-database';
 import {
   deleteDeviceValue,
   type DeviceValueDefinition,
   findDeviceValue,
   setDeviceValue,
 } from './device-values';
+import type { QueryExecutor } from '../local-database';
+import { deviceValues } from '../schema/device-values';
 
 /** `measureId` is null for the draft of a new measure. */
 export type MeasureDraftKey = { propertyId: string; measureId: string | null };
 
+const KEY_PREFIX = 'measureDraft:';
+
 function getDraftDefinition({ propertyId, measureId }: MeasureDraftKey): DeviceValueDefinition<MeasureDraft> {
-  return { key: `measureDraft:${measureId ?? propertyId}`, schema: measureDraftSchema };
+  return { key: KEY_PREFIX + (measureId ?? propertyId), schema: measureDraftSchema };
 }
 
 export function findMeasureDraft(
@@ -20,6 +25,10 @@ export function findMeasureDraft(
   key: MeasureDraftKey,
 ): Promise<MeasureDraft | null> {
   return findDeviceValue(executor, getDraftDefinition(key));
+}
+
+export function countMeasureDrafts(executor: QueryExecutor): Promise<number> {
+  return executor.$count(deviceValues, like(deviceValues.key, `${KEY_PREFIX}%`));
 }
 
 export function saveMeasureDraft(

@@ -1,8 +1,14 @@
-import type { AppServices } from '../app-services';
 import { NativePdfView } from './NativePdfView';
+import { createNativePushService } from './push-service';
 import { nativeSharing } from './sharing';
 import { createNativeSyncServices } from './sync-services';
+import type { AppServices } from '../app-services';
 
 export function createNativeServices(apiUrl: string): AppServices {
-  return { ...createNativeSyncServices(apiUrl), sharing: nativeSharing, PdfView: NativePdfView };
+  return {
+    ...createNativeSyncServices(apiUrl),
+    sharing: nativeSharing,
+    push: createNativePushService(),
+    PdfView: NativePdfView,
+  };
 }

@@ -56,7 +56,9 @@ export const callSignalEventSchema = z
 export const callStatusEventSchema = z
   .object({
     propertyId: idSchema,
-    participants: z.array(callParticipantSchema).describe('In order of joining. Empty when no call is running'),
+    participants: z
+      .array(callParticipantSchema)
+      .describe('In order of joining. Empty when no call is running'),
   })
   .meta({ id: 'CallStatusEvent', description: 'Payload of call:status' });
 

@@ -14,7 +14,9 @@ async function emitCallStatus(io: RealtimeServer, propertyId: string): Promise<v
   const recipientRooms = [getRoomName('property', propertyId), callRoom];
   if (recipientRooms.some((room) => io.sockets.adapter.rooms.get(room)?.size)) {
     const sockets = await io.in(callRoom).fetchSockets();
-    const participants = sockets.flatMap(({ data }) => data.call?.participant ?? []).sort(compareParticipants);
+    const participants = sockets
+      .flatMap(({ data }) => data.call?.participant ?? [])
+      .sort(compareParticipants);
     io.local.to(recipientRooms).emit('call:status', { propertyId, participants });
   }
 }

@@ -2,7 +2,12 @@ import type { Server, Socket } from 'socket.io';
 
 import type { DataChangedEvent, PresenceUpdateEvent } from './schemas.ts';
 import type { AppContext } from '../../context.ts';
-import type { CallParticipant, CallRemovedEvent, CallSignalEvent, CallStatusEvent } from '../calls/schemas.ts';
+import type {
+  CallParticipant,
+  CallRemovedEvent,
+  CallSignalEvent,
+  CallStatusEvent,
+} from '../calls/schemas.ts';
 import type { RecordByEntity } from '../sync/schemas/records.ts';
 
 /** Arguments are untrusted until `handleRequest` has parsed them. */
