@@ -66,7 +66,9 @@ test('acceptance check 2: an offline measure with two photos reaches a second me
     'the second member sees both photos within 10 s',
     async () => {
       await clickItem(ownerPage, 'Cable seal');
-      await expect(ownerPage.getByRole('button', { name: /^Open photo/ }).locator('img')).toHaveCount(2);
+      await expect(
+        ownerPage.getByRole('button', { name: /^Open photo/ }).filter({ has: ownerPage.locator('img') }),
+      ).toHaveCount(2);
     },
     { timeout: 10_000 },
   );

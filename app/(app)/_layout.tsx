@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { CallOverlay } from '@/src/components/calls/CallOverlay';
+import { CallProvider } from '@/src/components/calls/CallProvider';
 import { useRejectionDialog } from '@/src/hooks/useRejectionDialog';
 import { useNotificationTaps } from '@/src/hooks/useReminderNotifications';
 import { CurrentUserContext, useSession } from '@/src/hooks/useSession';
@@ -20,9 +22,12 @@ export default function SignedInLayout(): ReactElement | null {
   }
   return (
     <CurrentUserContext value={user}>
-      <Portal.Host>
-        <Stack screenOptions={{ headerShown: false }} />
-      </Portal.Host>
+      <CallProvider>
+        <Portal.Host>
+          <Stack screenOptions={{ headerShown: false }} />
+          <CallOverlay />
+        </Portal.Host>
+      </CallProvider>
     </CurrentUserContext>
   );
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { CallService } from './call-service';
 import type { PdfViewProps } from './pdf-view';
 import type { PushService } from './push-service';
 import type { SharingService } from './sharing';
@@ -9,5 +10,6 @@ import type { SyncServices } from './sync-services';
 export type AppServices = SyncServices & {
   sharing: SharingService;
   push: PushService;
+  calls: CallService;
   PdfView: ComponentType<PdfViewProps>;
 };

@@ -87,7 +87,7 @@ it('advances once when two devices complete one occurrence offline', async () =>
 it('keeps the advanced date when the push succeeds and the pull fails', async () => {
   const { member, reminder } = await createSharedReminder();
   await markDoneOffline(member, reminder);
-  member.services.network.interceptRoute('/sync/pull', dropRequest);
+  member.services.network.interceptRoute('GET /sync/pull', dropRequest);
 
   await reconnectDevices(member);
 

@@ -151,7 +151,11 @@ describe('rooms', () => {
     expect(presenceStore.getState().presenceByPropertyId[TEST_PROPERTY_ID].onlineCount).toBe(1);
 
     services.network.setOnline(false);
-    expect(presenceStore.getState()).toEqual({ isSocketConnected: false, presenceByPropertyId: {} });
+    expect(presenceStore.getState()).toEqual({
+      isSocketConnected: false,
+      presenceByPropertyId: {},
+      callParticipantsByPropertyId: {},
+    });
   });
 
   it('rejoins the property and the open ticket after the server closes the socket', async () => {

@@ -56,6 +56,22 @@ it.each([
   await expect.poll(viewerClient.listMessageBodies).toEqual([body]);
 });
 
+it('relays a call signal to a participant on the other instance', async () => {
+  const sender = await ownerClient.joinCall(owner.scopeId);
+  const recipient = await viewerClient.joinCall(owner.scopeId);
+
+  await ownerClient.sendOffer(recipient.id);
+
+  await expect.poll(() => viewerClient.listEvents('call:signal')).toMatchObject([{ senderId: sender.id }]);
+});
+
+it('lists simultaneous call participants in the same order on both instances', async () => {
+  await Promise.all([ownerClient.joinCall(owner.scopeId), viewerClient.joinCall(owner.scopeId)]);
+
+  await expect.poll(ownerClient.listCallParticipants).toHaveLength(2);
+  await expect.poll(viewerClient.listCallParticipants).toEqual(ownerClient.listCallParticipants());
+});
+
 it('updates presence when a member disconnects from the other instance', async () => {
   viewerClient.socket.close();
 

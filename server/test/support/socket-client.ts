@@ -27,6 +27,15 @@ export async function connectSocket(url, user) {
     listEvents,
     listMessageBodies: () => listEvents('message:new').map((message) => message.body),
     getOnlineCount: () => listEvents('presence:update').at(-1)?.onlineCount,
+    joinCall: (propertyId) =>
+      socket.emitWithAck('call:join', { propertyId, isMuted: false, isCameraOn: false }),
+    sendOffer: (recipientId) =>
+      socket.emitWithAck('call:signal', {
+        recipientId,
+        attemptNumber: 1,
+        signal: { type: 'offer', sdp: 'v=0' },
+      }),
+    listCallParticipants: () => listEvents('call:status').at(-1)?.participants,
     joinProperty: (propertyId) => socket.emitWithAck('property:join', { propertyId }),
     joinTicket: (ticketId) => socket.emitWithAck('ticket:join', { ticketId }),
     sendMessage: (ticketId, body, clientId = randomUUID()) =>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useAction } from '@/src/hooks/useAction';
+import { useCallCameraSuspension } from '@/src/hooks/useCall';
 import { useCameraPermission } from '@/src/hooks/useCameraPermission';
 import type { PhotoCapture } from '@/src/hooks/usePhotoCapture';
 import type { CapturedImage } from '@/src/services/gallery';
@@ -30,6 +31,7 @@ export function CameraOverlay({ capture }: Props): ReactElement {
   const isGranted = useCameraPermission();
   const [hasMountError, setHasMountError] = useState(false);
   const openSettings = useAction(() => Linking.openSettings());
+  useCallCameraSuspension();
 
   function closeCamera(): void {
     capture.setIsCameraOpen(false);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 
 import { PropertyMenu } from './PropertyMenu';
+import { RunningCallBanner } from '../calls/RunningCallBanner';
 import { PageHeader } from '../layout/PageHeader';
 import { SearchButton } from '../search/SearchButton';
 import { SyncNotice } from '../sync/SyncNotice';
@@ -28,6 +29,7 @@ export function PropertyHeader(): ReactElement {
         </SyncStatusButton>
       </PageHeader>
       <SyncNotice propertyId={property.id} />
+      <RunningCallBanner />
     </>
   );
 }

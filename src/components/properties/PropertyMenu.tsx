@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPropertyPath } from '@/src/domain/routes';
+import { useCallAction } from '@/src/hooks/useCall';
 import { useLeaveProperty } from '@/src/hooks/useLeaveProperty';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 
@@ -11,6 +12,7 @@ import { MenuButton } from '../ui/MenuButton';
 export function PropertyMenu(): ReactElement {
   const { t } = useTranslation();
   const { property } = useCurrentProperty();
+  const callAction = useCallAction();
   const leaveProperty = useLeaveProperty();
 
   function openScreen(subpath: string): void {
@@ -21,6 +23,7 @@ export function PropertyMenu(): ReactElement {
     <MenuButton
       title={property.name}
       actions={[
+        callAction,
         { label: t('properties.details'), icon: 'home', onPress: () => openScreen('details') },
         { label: t('members.title'), icon: 'users', onPress: () => openScreen('members') },
         { label: t('history.deleted.title'), icon: 'trash-2', onPress: () => openScreen('recently-deleted') },

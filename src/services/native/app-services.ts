@@ -1,3 +1,4 @@
+import { nativeCallService } from './call-service';
 import { NativePdfView } from './NativePdfView';
 import { createNativePushService } from './push-service';
 import { nativeSharing } from './sharing';
@@ -8,6 +9,7 @@ export function createNativeServices(apiUrl: string): AppServices {
   return {
     ...createNativeSyncServices(apiUrl),
     sharing: nativeSharing,
+    calls: nativeCallService,
     push: createNativePushService(),
     PdfView: NativePdfView,
   };

@@ -44,8 +44,8 @@ export function trackCallStatus(io: RealtimeServer, context: AppContext): void {
       return;
     }
     const socket = io.sockets.sockets.get(socketId);
-    // `leaveCall` clears `call` first, so this socket was removed from the room or has disconnected.
-    if (socket?.data.call) {
+    // `leaveCall` clears `call` first, and a disconnect keeps `scopeIdByRoom`, so the membership has ended.
+    if (socket?.data.call && !(room in socket.data.scopeIdByRoom)) {
       socket.data.call = null;
       socket.emit('call:removed', { propertyId });
     }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CallButton } from '@/src/components/calls/CallButton';
 import { RecordLoader } from '@/src/components/layout/RecordLoader';
 import { TicketScreen } from '@/src/components/tickets/TicketScreen';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
@@ -11,6 +12,8 @@ export default function TicketRoute(): ReactElement {
   const { property, actor } = useCurrentProperty();
   const query = useTicket(property.id, ticketId);
   return (
-    <RecordLoader query={query}>{(ticket) => <TicketScreen ticket={ticket} actor={actor} />}</RecordLoader>
+    <RecordLoader query={query}>
+      {(ticket) => <TicketScreen ticket={ticket} actor={actor} headerAction={<CallButton />} />}
+    </RecordLoader>
   );
 }
