@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** Records the page's peer connections, so that `expectIncomingAudio` can read their statistics. */
 export function recordPeerConnections(page: Page) {

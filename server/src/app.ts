@@ -10,13 +10,13 @@ import type { AppDependencies } from './context.ts';
 import type { DomainEvents } from './events.ts';
 import { buildLoggerOptions } from './logging.ts';
 import { authRoutes } from './modules/auth/routes.ts';
+import { exportRoutes } from './modules/exports/routes.ts';
 import { fileRoutes } from './modules/files/routes.ts';
 import { healthRoutes } from './modules/health/routes.ts';
 import { importRoutes } from './modules/imports/routes.ts';
 import { invitationRoutes } from './modules/invitations/routes.ts';
 import { associationRoutes } from './modules/passkeys/association-routes.ts';
 import { passkeyRoutes } from './modules/passkeys/routes.ts';
-import { reportRoutes } from './modules/reports/routes.ts';
 import { syncRoutes } from './modules/sync/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
 import { authenticationPlugin } from './plugins/authentication.ts';
@@ -58,7 +58,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   await app.register(invitationRoutes);
   await app.register(fileRoutes);
   await app.register(importRoutes);
-  await app.register(reportRoutes);
+  await app.register(exportRoutes);
 
   return app;
 }

@@ -16,6 +16,7 @@ const ERROR_CODES_BY_DOWNLOAD_STATUS: Record<number, AppErrorCode> = {
   403: 'forbidden',
   404: 'not_found',
   410: 'record_deleted',
+  413: 'report_too_large',
   429: 'rate_limited',
 };
 

@@ -1,12 +1,12 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import { findUnusedColor } from '@/server/src/rules/colors';
+import { groupByKey } from '@/server/src/rules/group-by';
 import { zDoorPayload } from '@/src/api/generated/zod.gen';
 import { listRejectedChanges, type RejectedChange } from '@/src/database/repositories/rejected-changes';
 import { listZones } from '@/src/database/repositories/zones';
 import { outboxEntries, rejectedChanges } from '@/src/database/schema/outbox';
 import { doors } from '@/src/database/schema/records';
-import { groupByKey } from '@/src/domain/group-by';
 import type { RecordWriter } from '@/src/sync/record-writer';
 
 import type { AppRuntime } from './app-runtime';

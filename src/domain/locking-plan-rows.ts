@@ -1,6 +1,5 @@
+import { groupByKey } from '@/server/src/rules/group-by';
 import type { Door, Zone } from '@/src/api/generated/types.gen';
-
-import { groupByKey } from './group-by';
 
 const DOORS_PER_PAGE = 25;
 

@@ -1,9 +1,8 @@
 import dayjs from 'dayjs';
 
 import { addDays, countDaysBetween, DATE_FORMAT } from '@/server/src/rules/calendar-date';
+import { groupByKey } from '@/server/src/rules/group-by';
 import { DUE_WINDOW_DAYS } from '@/server/src/rules/recurrence';
-
-import { groupByKey } from './group-by';
 
 const NOTIFICATION_HOUR = 8;
 const REPEAT_INTERVAL_DAYS = 7;

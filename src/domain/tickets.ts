@@ -7,9 +7,6 @@ export type TicketState = Ticket['state'];
 export type TicketLinkType = NonNullable<Ticket['linkedType']>;
 export type TicketLinkValues = Pick<Ticket, 'linkedType' | 'linkedId'>;
 
-/** The states that count as an open ticket. */
-export const UNRESOLVED_STATES: readonly TicketState[] = ['open', 'in_progress'];
-
 export const HELP_PATH = '/help';
 
 export const ticketLinkSchema = zTicketPayload.pick({ linkedType: true, linkedId: true });
@@ -28,10 +25,6 @@ export const NEW_TICKET_VALUES: Omit<TicketPayload, 'kind'> = {
   linkedType: null,
   linkedId: null,
 };
-
-export function isUnresolved({ state }: Pick<Ticket, 'state'>): boolean {
-  return UNRESOLVED_STATES.includes(state);
-}
 
 /** A support ticket has no `propertyId`, and its screens are under `HELP_PATH`. */
 export function getTicketPath({ id, propertyId }: Pick<Ticket, 'id' | 'propertyId'>): string {

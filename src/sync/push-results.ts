@@ -1,10 +1,10 @@
+import { groupByKey } from '@/server/src/rules/group-by';
 import type { EntryResult } from '@/src/api/sync-routes';
 import type { QueryExecutor } from '@/src/database/local-database';
 import { acknowledgeEntries } from '@/src/database/repositories/outbox';
 import { saveScope } from '@/src/database/repositories/scopes';
 import { findServerCopies, saveServerCopies } from '@/src/database/repositories/server-copies';
 import type { StoredOutboxEntry } from '@/src/database/schema/outbox';
-import { groupByKey } from '@/src/domain/group-by';
 
 import { applyEntry } from './merge';
 import { rejectEntry } from './rejections';

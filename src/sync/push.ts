@@ -1,3 +1,4 @@
+import { groupByKey } from '@/server/src/rules/group-by';
 import { MAX_PUSH_ENTRY_COUNT } from '@/server/src/rules/limits';
 import { CodedError, getErrorCode, logUnexpectedError } from '@/src/api/errors';
 import type { PushEntry, PushRequest } from '@/src/api/generated/types.gen';
@@ -7,7 +8,6 @@ import { listPendingScopeEntries, recordFailedAttempt } from '@/src/database/rep
 import { findServerCopies } from '@/src/database/repositories/server-copies';
 import type { StoredOutboxEntry } from '@/src/database/schema/outbox';
 import type { SyncRecord } from '@/src/domain/field-values';
-import { groupByKey } from '@/src/domain/group-by';
 import { getSessionUser } from '@/src/stores/session-store';
 
 import { buildPushEntry } from './merge';

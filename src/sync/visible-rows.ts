@@ -1,4 +1,5 @@
 import type { Entity, WritableEntity } from '@/server/src/rules/enums';
+import { groupByKey } from '@/server/src/rules/group-by';
 import { replaceRows } from '@/src/database/bulk-statements';
 import type { QueryExecutor } from '@/src/database/local-database';
 import { listPendingRecordEntries } from '@/src/database/repositories/outbox';
@@ -10,7 +11,6 @@ import {
 } from '@/src/database/repositories/server-copies';
 import { outboxEntries, type OutboxEntry } from '@/src/database/schema/outbox';
 import type { SyncRecord } from '@/src/domain/field-values';
-import { groupByKey } from '@/src/domain/group-by';
 
 import { applyEntry } from './merge';
 

@@ -10,7 +10,12 @@ export const errorHandlerPlugin = fastifyPlugin(async (app) => {
     if (statusCode >= 500) {
       request.log.error(error);
     }
-    return reply.status(statusCode).send({ code, message });
+    // A failing download has already set the headers of its file.
+    return reply
+      .removeHeader('content-disposition')
+      .type('application/json')
+      .status(statusCode)
+      .send({ code, message });
   });
 
   app.setNotFoundHandler((request) => {

@@ -45,3 +45,22 @@ export const TICKET_KINDS = ['work', 'support'] as const;
 export const TICKET_PRIORITIES = ['low', 'normal', 'high'] as const;
 export const TICKET_STATES = ['open', 'in_progress', 'resolved', 'closed'] as const;
 export const TICKET_LINK_TYPES = ['door', 'component', 'measure', 'document'] as const;
+
+export const DOOR_IMPORT_FIELDS = [
+  'label',
+  'floor',
+  'room',
+  'fireRating',
+  'cylinderNo',
+  'zone',
+  'compartmentA',
+  'compartmentB',
+] as const;
+export type DoorImportField = (typeof DOOR_IMPORT_FIELDS)[number];
+
+export const EXPORT_MIME_TYPES = {
+  pdf: 'application/pdf',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  zip: 'application/zip',
+};
+export type ExportExtension = keyof typeof EXPORT_MIME_TYPES;

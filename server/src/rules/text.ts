@@ -19,3 +19,8 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replaceAll('ß', 'ss');
 }
+
+/** Two labels or names with the same key denote the same record. Accents are significant. */
+export function getNameKey(name: string): string {
+  return name.toLowerCase().replace(/\s+/g, ' ');
+}

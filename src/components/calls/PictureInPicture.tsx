@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 
 import type { CallSession } from '@/src/application/calls/call-session';
 import { useParticipantViews } from '@/src/hooks/useCall';
@@ -12,7 +13,6 @@ import { CallControls } from './CallControls';
 import { DraggableWindow } from './DraggableWindow';
 import { AppText } from '../ui/AppText';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
-import { Touchable } from '../ui/Touchable';
 
 const SIZE = { width: 132, height: 200 };
 
@@ -28,7 +28,9 @@ export function PictureInPicture({ session }: Props): ReactElement {
   return (
     <DraggableWindow {...SIZE}>
       <View style={styles.window} testID="picture-in-picture">
-        <Touchable
+        {/* Gesture Handler's Pressable yields to the drag gesture. */}
+        <Pressable
+          role="button"
           aria-label={t('calls.return')}
           onPress={() => session.setMinimized(false)}
           style={styles.preview}
@@ -41,7 +43,7 @@ export function PictureInPicture({ session }: Props): ReactElement {
           <AppText variant="badge" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.duration}>
             {duration}
           </AppText>
-        </Touchable>
+        </Pressable>
         <CallControls session={session} isCompact />
       </View>
     </DraggableWindow>

@@ -7,6 +7,7 @@ import { joinDetails } from '@/src/i18n/format';
 import { DoorSummaryCard } from './DoorSummaryCard';
 import { TargetBadges } from './TargetBadges';
 import { TargetDetailBody } from './TargetDetailBody';
+import { ExportButton } from '../exports/ExportButton';
 import { ConflictNotice } from '../history/ConflictNotice';
 import { PageHeader } from '../layout/PageHeader';
 import { ScreenContainer } from '../layout/ScreenContainer';
@@ -22,13 +23,16 @@ export function DoorDetailScreen({ door }: Props): ReactElement {
     <ScreenContainer>
       <PageHeader
         actions={
-          <EditAndDeleteButtons
-            entity="door"
-            record={door}
-            name={door.label}
-            editLabel={t('doors.edit')}
-            deleteLabel={t('doors.delete')}
-          />
+          <>
+            <ExportButton subject={{ kind: 'door', door }} />
+            <EditAndDeleteButtons
+              entity="door"
+              record={door}
+              name={door.label}
+              editLabel={t('doors.edit')}
+              deleteLabel={t('doors.delete')}
+            />
+          </>
         }
       />
       <TargetDetailBody entity="door" record={door}>

@@ -5,6 +5,7 @@ import { validateCompartmentPair } from '@/server/src/rules/doors';
 import type { DoorPayload } from '@/src/api/generated/types.gen';
 import { zDoorPayload } from '@/src/api/generated/zod.gen';
 import type { DoorDetails } from '@/src/database/repositories/door-details';
+import { EMPTY_DOOR } from '@/src/domain/empty-door';
 import { useFloors } from '@/src/hooks/useFloors';
 import { useFormSubmit } from '@/src/hooks/useFormSubmit';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
@@ -22,19 +23,6 @@ import { navigateBack } from '../layout/navigate-back';
 import { CertificateField } from '../records/CertificateField';
 
 const FIRE_RATING_SUGGESTIONS = ['EI30', 'EI60', 'EI90', 'E30', 'E60', 'EI2 30-C5-Sa', 'T30', 'R30'];
-
-const EMPTY_DOOR: DoorPayload = {
-  label: '',
-  zoneId: '',
-  floor: '',
-  room: '',
-  compartmentAId: null,
-  compartmentBId: null,
-  fireRating: '',
-  cylinderNo: null,
-  keyGroupId: null,
-  certificateId: null,
-};
 
 /** Without `door` the form creates one, starting from `initialValues`. */
 type Props = { door?: DoorDetails; initialValues?: Partial<DoorPayload> };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateAction } from '@/src/hooks/useCreateAction';
+import { useImportAction } from '@/src/hooks/useImportAction';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 import { useZones } from '@/src/hooks/useZones';
 
@@ -13,6 +14,7 @@ export function NoDoorsView(): ReactElement | null {
   const { property } = useCurrentProperty();
   const { data: zones } = useZones(property.id);
   const createDoorAction = useCreateAction('door', t('doors.create'));
+  const importAction = useImportAction();
   const createZoneAction = useCreateAction('zone', t('zones.create'));
 
   if (!zones) {
@@ -26,6 +28,7 @@ export function NoDoorsView(): ReactElement | null {
       title={t('doors.emptyTitle')}
       message={createDoorAction ? managerMessage : t('doors.emptyReadOnlyMessage')}
       action={hasAccessZone ? createDoorAction : createZoneAction}
+      secondaryAction={importAction}
     />
   );
 }

@@ -12,6 +12,7 @@ import { useRowLimit } from '@/src/hooks/useRowLimit';
 import { MeasureCard } from './MeasureCard';
 import { MeasureDraftNotice } from './MeasureDraftNotice';
 import { MeasureFilters } from './MeasureFilters';
+import { ExportButton } from '../exports/ExportButton';
 import { FloatingAction } from '../layout/FloatingAction';
 import { PageTitle } from '../layout/PageTitle';
 import { RecordList } from '../layout/RecordList';
@@ -49,7 +50,10 @@ export function MeasureListScreen(): ReactElement {
 
   return (
     <>
-      <PageTitle title={t('measures.title')}>
+      <PageTitle
+        title={t('measures.title')}
+        action={hasMeasures && <ExportButton subject={{ kind: 'measures', filter }} />}
+      >
         {hasMeasures && <MeasureFilters filter={filter} onChange={setFilter} />}
         {createAction && <MeasureDraftNotice measureId={null} onContinue={createAction.onPress} />}
       </PageTitle>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { groupByKey } from '@/server/src/rules/group-by';
 import type { DeletedItem } from '@/src/database/repositories/deleted-records';
-import { groupByKey } from '@/src/domain/group-by';
 import { useToday } from '@/src/hooks/useToday';
 import { formatRelativeDay } from '@/src/i18n/format';
 import { spacingScale } from '@/src/theme/tokens';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { groupByKey } from '@/server/src/rules/group-by';
 import { canCreateRecord } from '@/server/src/rules/permissions';
 import type { ReminderDetails } from '@/src/database/repositories/reminders';
-import { groupByKey } from '@/src/domain/group-by';
 import { getReminderStatus } from '@/src/domain/reminder-status';
 import { getCreatePath } from '@/src/domain/routes';
 import { useCurrentProperty } from '@/src/hooks/useProperties';

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isUnresolved } from '@/server/src/rules/tickets';
 import type { TicketView } from '@/src/database/repositories/tickets';
 import { getMessageExcerpt, hasUnreadMessage } from '@/src/domain/messages';
-import { getTicketPath, isUnresolved } from '@/src/domain/tickets';
+import { getTicketPath } from '@/src/domain/tickets';
 import { useMemberNames } from '@/src/hooks/useMemberships';
 import { useMessageAuthorNames } from '@/src/hooks/useMessages';
 import { useCurrentUser } from '@/src/hooks/useSession';

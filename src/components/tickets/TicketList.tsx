@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isUnresolved } from '@/server/src/rules/tickets';
 import type { TicketView } from '@/src/database/repositories/tickets';
-import { isUnresolved } from '@/src/domain/tickets';
 
 import { TicketCard } from './TicketCard';
 import { RecordList } from '../layout/RecordList';

@@ -1,5 +1,6 @@
+import { isUnresolved } from '@/server/src/rules/tickets';
 import type { Ticket } from '@/src/api/generated/types.gen';
-import { isUnresolved, type TicketState } from '@/src/domain/tickets';
+import type { TicketState } from '@/src/domain/tickets';
 import type { Tone } from '@/src/theme/tokens';
 
 import type { IconName } from '../ui/Icon';

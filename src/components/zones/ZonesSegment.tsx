@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ZONE_KINDS } from '@/server/src/rules/enums';
 import { useCreateAction } from '@/src/hooks/useCreateAction';
+import { useImportAction } from '@/src/hooks/useImportAction';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 import { useZonesWithDoors } from '@/src/hooks/useZones';
 
@@ -16,6 +17,7 @@ export function ZonesSegment(): ReactElement {
   const { t } = useTranslation();
   const { property } = useCurrentProperty();
   const query = useZonesWithDoors(property.id);
+  const importAction = useImportAction();
   const createAction = useCreateAction('zone', t('zones.create'));
 
   return (
@@ -35,6 +37,7 @@ export function ZonesSegment(): ReactElement {
                 title={t('zones.emptyTitle')}
                 message={t(createAction ? 'zones.emptyMessage' : 'zones.emptyReadOnlyMessage')}
                 action={createAction}
+                secondaryAction={importAction}
               />
             }
           />

@@ -1,13 +1,13 @@
 import type { WritableEntity } from '@/server/src/rules/enums';
+import { groupByKey } from '@/server/src/rules/group-by';
 import type { SyncRecord } from '@/src/domain/field-values';
-import { groupByKey } from '@/src/domain/group-by';
 import { isHistoryEntity } from '@/src/domain/history';
 import { getPropertyPath, getRecordPath } from '@/src/domain/routes';
 
-import type { QueryExecutor } from '../local-database';
 import { listConflictNotices } from './conflict-notices';
 import { findRecordRows } from './record-rows';
 import { findRecordsByReference } from './references';
+import type { QueryExecutor } from '../local-database';
 import type { RowByEntity } from '../schema/records';
 
 export type ConflictedRecord = {

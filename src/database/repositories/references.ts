@@ -1,13 +1,13 @@
-import { isNotNull, and } from 'drizzle-orm';
+import { and, isNotNull } from 'drizzle-orm';
 
 import type { WritableEntity } from '@/server/src/rules/enums';
+import { groupByKey } from '@/server/src/rules/group-by';
 import type { FieldValues, SyncRecord } from '@/src/domain/field-values';
-import { groupByKey } from '@/src/domain/group-by';
 import { getRecordName, type NamesById, REFERENCED_ENTITIES_BY_FIELD } from '@/src/domain/record-fields';
 
+import { findRecordRows } from './record-rows';
 import { isInList } from '../bulk-statements';
 import type { QueryExecutor } from '../local-database';
-import { findRecordRows } from './record-rows';
 import { memberships } from '../schema/records';
 
 /** Reads records of mixed entities, with one query per entity. Includes deleted records. */

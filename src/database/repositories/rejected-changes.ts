@@ -1,6 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 
-import { groupByKey } from '@/src/domain/group-by';
+import { groupByKey } from '@/server/src/rules/group-by';
 
 import { isInList } from '../bulk-statements';
 import type { QueryExecutor } from '../local-database';

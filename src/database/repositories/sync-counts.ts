@@ -1,8 +1,9 @@
 import { and, countDistinct, eq, ne, not, or } from 'drizzle-orm';
 
-import type { QueryExecutor } from '../local-database';
+import { isWaitingForUpload } from './local-files';
 import { isPendingEntry } from './outbox';
 import { isListedRejection } from './rejected-changes';
+import type { QueryExecutor } from '../local-database';
 import { localFiles } from '../schema/local-files';
 import { outboxEntries, rejectedChanges } from '../schema/outbox';
 
@@ -25,4 +26,19 @@ export async function getSyncCounts(executor: QueryExecutor): Promise<SyncCounts
     failedUploadCount: await executor.$count(localFiles, eq(localFiles.uploadState, 'failed')),
     rejectedChangeCount: await executor.$count(rejectedChanges, isListedRejection),
   };
+}
+
+/** Counts the scope's records that have a pending entry or a file to upload. */
+export async function countUnsyncedRecords(executor: QueryExecutor, scopeId: string): Promise<number> {
+  const rows = await executor
+    .select({ recordId: outboxEntries.recordId })
+    .from(outboxEntries)
+    .where(and(isPendingEntry, eq(outboxEntries.scopeId, scopeId)))
+    .union(
+      executor
+        .select({ recordId: localFiles.recordId })
+        .from(localFiles)
+        .where(and(isWaitingForUpload, eq(localFiles.scopeId, scopeId))),
+    );
+  return rows.length;
 }

@@ -1,13 +1,14 @@
-import { and, count, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
+import { UNRESOLVED_STATES } from '@/server/src/rules/tickets';
 import { matchesSearch, splitSearchTerms } from '@/src/domain/search-terms';
-import { type TicketState, UNRESOLVED_STATES } from '@/src/domain/tickets';
+import type { TicketState } from '@/src/domain/tickets';
 
-import type { QueryExecutor } from '../local-database';
 import { listDerivedTickets } from './derived-tickets';
 import { type MessageRow, NEWEST_MESSAGE_FIRST } from './messages';
 import { listTicketLinks, TICKET_LINK_TABLES, type TicketLink } from './ticket-links';
+import type { QueryExecutor } from '../local-database';
 import { chatReadMarks } from '../schema/chat-read-marks';
 import { inspections, messages, type RowByEntity, tickets } from '../schema/records';
 

@@ -1,11 +1,10 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 
 import { and, eq, isNull, ne, or } from 'drizzle-orm';
 import { fileTypeFromFile } from 'file-type';
 
-import type { FileVariant } from './file-store.ts';
+import { type FileVariant, findFileSize } from './file-store.ts';
 import type { AppContext } from '../../context.ts';
 import { documents, photos } from '../../database/schema/records.ts';
 import { ApiError } from '../../errors.ts';
@@ -28,17 +27,6 @@ async function findFileScopeId({ database }: AppContext, storageKey: string): Pr
         .where(eq(documents.storageKey, storageKey)),
     );
   return row?.scopeId;
-}
-
-async function findFileSize(filePath: string): Promise<number | undefined> {
-  try {
-    return (await stat(filePath)).size;
-  } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'ENOENT') {
-      return undefined;
-    }
-    throw error;
-  }
 }
 
 export async function openFile(

@@ -8,7 +8,7 @@ import { scopes } from '../../database/schema/scopes.ts';
 import { ApiError } from '../../errors.ts';
 import type { Role } from '../../rules/enums.ts';
 import { isActiveMembership } from '../../rules/memberships.ts';
-import type { Actor } from '../../rules/permissions.ts';
+import { type Actor, isManagerRole } from '../../rules/permissions.ts';
 import type { User } from '../auth/authenticate.ts';
 
 export function isSupportUser(config: Config, user: User): boolean {
@@ -79,4 +79,15 @@ export async function requirePropertyMember(
     throw new ApiError('not_a_member', `User ${userId} is not a member of property ${propertyId}`);
   }
   return { userId, role: membership.role };
+}
+
+export async function requirePropertyManager(
+  executor: QueryExecutor,
+  propertyId: string,
+  userId: string,
+): Promise<void> {
+  const { role } = await requirePropertyMember(executor, propertyId, userId);
+  if (!isManagerRole(role)) {
+    throw new ApiError('forbidden', `User ${userId} has role ${role}, expected owner or manager`);
+  }
 }

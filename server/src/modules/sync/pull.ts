@@ -1,18 +1,14 @@
 import { eq, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { canReadScope } from './access.ts';
 import { requireCurrentEpoch } from './epoch.ts';
-import { getColumn } from './repository.ts';
+import { selectRecordsJson } from './records-json.ts';
 import type { Scope } from './rows.ts';
 import type { PullQuery } from './schemas/protocol.ts';
-import { recordSchemas } from './schemas/records.ts';
 import type { AppContext } from '../../context.ts';
 import type { QueryExecutor } from '../../database/connection.ts';
-import { tablesByEntity } from '../../database/schema/records.ts';
 import { scopes } from '../../database/schema/scopes.ts';
 import { ApiError } from '../../errors.ts';
-import { ENTITIES, type Entity } from '../../rules/enums.ts';
 import type { User } from '../auth/authenticate.ts';
 
 /** The width of a page's `changeSeq` range, and so its maximum record count. */
@@ -45,40 +41,18 @@ function resolveCursor(scope: Scope, since: string | undefined): Cursor {
   return cursor;
 }
 
-function buildFieldSelection(entity: Entity, field: string): string {
-  const columnName = `"${toSnakeCase(field)}"`;
-  const value = getColumn(entity, field).getSQLType().startsWith('timestamp')
-    ? `to_char(${columnName} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : columnName;
-  return `${value} as "${field}"`;
-}
-
-const ENTITY_SELECTIONS = ENTITIES.map((entity) => {
-  const fields = Object.keys(recordSchemas[entity].shape);
-  return { entity, selection: sql.raw(fields.map((field) => buildFieldSelection(entity, field)).join()) };
-});
-
 async function selectChangesJson(
   transaction: QueryExecutor,
   { scopeId, afterChangeSeq, throughChangeSeq }: PageRange,
 ): Promise<string> {
-  const queries = ENTITY_SELECTIONS.map(
-    ({ entity, selection }) => sql`
-      select ${entity} as entity, coalesce(json_agg(record), '[]')::text as records
-      from (
-        select ${selection}
-        from ${tablesByEntity[entity]}
-        where scope_id = ${scopeId} and change_seq > ${afterChangeSeq} and change_seq <= ${throughChangeSeq}
-        order by change_seq
-      ) as record`,
+  const jsonByEntity = await selectRecordsJson(
+    transaction,
+    sql`scope_id = ${scopeId} and change_seq > ${afterChangeSeq} and change_seq <= ${throughChangeSeq}`,
   );
-  const { rows } = await transaction.execute<{ entity: Entity; records: string }>(
-    sql.join(queries, sql` union all `),
-  );
-  return `{${rows.map(({ entity, records }) => `"${entity}":${records}`).join()}}`;
+  return `{${[...jsonByEntity].map(([entity, json]) => `"${entity}":${json}`).join()}}`;
 }
 
-/** Returns a `PullResponse` as JSON text. PostgreSQL serializes the records, which keeps the event loop free. */
+/** Returns a `PullResponse` as JSON text. */
 export async function pullChanges(
   { config, database }: AppContext,
   user: User,

@@ -24,7 +24,8 @@ export const errorsMessages = {
   epoch_changed: 'Der Server wurde wiederhergestellt. Dieses Telefon sendet seine Änderungen erneut.',
   request_too_large: 'Das ist zu gross für den Server.',
   file_too_large: 'Diese Datei ist grösser als 25 MB.',
-  import_too_large: 'Diese Tabelle ist zu gross. Teilen Sie sie in Dateien bis 10 MB auf.',
+  import_too_large:
+    'Diese Tabelle ist zu gross. Die Grenze liegt bei 10 MB, entpackt bei 60 MB. Teilen Sie sie in mehrere Dateien auf.',
   import_too_many_rows: 'Diese Tabelle hat mehr als 10 000 Zeilen. Teilen Sie sie in mehrere Dateien auf.',
   unsupported_file_type: 'Diese Datei ist weder ein PDF noch ein Bild.',
   import_unreadable: 'Diese Datei lässt sich nicht lesen. Speichern Sie sie als XLSX oder CSV.',
@@ -48,4 +49,9 @@ export const errorsMessages = {
   storage_full: 'Der Server hat keinen Platz für Dateien. Ihre bleiben so lange auf diesem Telefon.',
   passkey_failed:
     'Dieses Telefon konnte keinen Passkey verwenden. Sie können sich immer mit einem Code anmelden.',
+  import_too_many_columns: 'Diese Tabelle hat mehr als 300 Spalten. Teilen Sie sie in mehrere Dateien auf.',
+  import_unclosed_quote:
+    'Ein Anführungszeichen in dieser Datei ist nicht geschlossen, deshalb lassen sich die Zeilen nicht trennen. Korrigieren Sie es oder speichern Sie die Datei als XLSX.',
+  report_too_large:
+    'Ein Bericht fasst bis zu 2000 Massnahmen. Filtern Sie die Liste, zum Beispiel nach Geschoss, und versuchen Sie es erneut.',
 };

@@ -1,1 +1,73 @@
-export const importsMessages = {};
+export const importsMessages = {
+  title: 'Import',
+  open: 'Tabelle importieren',
+  kind: {
+    doors: 'Türliste',
+    lockingPlan: 'Schliessplan',
+  },
+  introduction: {
+    doors:
+      'Eine Zeile pro Tür. Türen werden an ihrer Nummer erkannt; ein erneuter Import aktualisiert sie nur.',
+    lockingPlan:
+      'Türen sind Zeilen, Schlüsselgruppen sind Spalten. X gibt Zutritt; Punkt, Strich oder eine leere Zelle entziehen ihn. Importieren Sie zuerst die Türen.',
+  },
+  example: 'Beispiel',
+  exampleZone: 'Büros',
+  exampleTenants: 'Mieter',
+  exampleCleaning: 'Reinigung',
+  limits:
+    'XLSX oder CSV, bis 10 MB und 10 000 Zeilen. Sie sehen jede Änderung, bevor etwas gespeichert wird.',
+  offline: 'Der Import braucht eine Verbindung.',
+  chooseFile: 'Datei wählen',
+  columns: 'Spalten',
+  columnsUsed: '{{current}} von {{total}} Spalten verwendet',
+  column: 'Spalte {{number}}',
+  row: 'Zeile {{number}}',
+  sheet: 'Tabellenblatt',
+  headingRow: 'Überschriften',
+  ignore: 'Nicht importieren',
+  missingLabelColumn: 'Keine Spalte mit Türnummern gefunden.',
+  defaultZone: 'Zone für Türen ohne Zone',
+  action: {
+    create: 'Neu',
+    update: 'Geändert',
+    keep: 'Unverändert',
+    skip: 'Übersprungen',
+  },
+  problems: 'Zu prüfen',
+  newNames: {
+    doors_one: '{{count}} neue Zone',
+    doors_other: '{{count}} neue Zonen',
+    lockingPlan_one: '{{count}} neue Schlüsselgruppe',
+    lockingPlan_other: '{{count}} neue Schlüsselgruppen',
+  },
+  change: {
+    granted: 'Erhält Zutritt',
+    revoked: 'Verliert Zutritt',
+  },
+  error: {
+    missing_label: 'Die Türnummer fehlt.',
+    duplicate_label: 'Eine frühere Zeile hat dieselbe Türnummer.',
+    total_row: 'Das sieht nach einem Total aus, nicht nach einer Tür.',
+    extra_cells: 'Diese Zeile hat mehr Zellen als die Überschriften.',
+    value_too_long: '«{{column}}» hat mehr als 120 Zeichen.',
+    formula_error: '«{{column}}» enthält den Formelfehler {{value}}',
+    invalid_compartment_pair: 'Eine Tür braucht zwei verschiedene Brandabschnitte oder keinen.',
+    unknown_mark: 'Das Zeichen «{{value}}» unter «{{column}}» ist unbekannt und gibt keinen Zutritt.',
+    missing_zone: 'Diese Tür hat keine Zone. Wählen Sie oben eine.',
+    unknown_door: 'Diese Liegenschaft hat keine Tür mit dieser Nummer.',
+    ambiguous_door: 'Mehrere Türen haben bereits diese Nummer.',
+    own_key_group: '«{{column}}» ist die eigene Schlüsselgruppe dieser Tür und behält den Zutritt.',
+    ambiguous_key_group:
+      'Mehrere Spalten oder Schlüsselgruppen heissen «{{column}}»; die Zeichen werden ignoriert.',
+  },
+  confirm_one: '{{count}} Zeile importieren',
+  confirm_other: '{{count}} Zeilen importieren',
+  nothingToImport: 'Diese Datei ändert nichts.',
+  saving: 'Wird auf diesem Telefon gespeichert',
+  savingMessage:
+    'Falls das unterbrochen wird, importieren Sie die Datei erneut. Nichts wird doppelt angelegt.',
+  doneTitle: 'Import abgeschlossen',
+  syncedMessage: 'Alles ist auf dem Server angekommen.',
+  sendingMessage: 'Die Änderungen sind unterwegs zum Server. Sie können weiterarbeiten.',
+};

@@ -21,7 +21,8 @@ export const errorsMessages = {
   epoch_changed: 'The server was restored. This phone is sending its changes again.',
   request_too_large: 'This is too large for the server.',
   file_too_large: 'This file is larger than 25 MB.',
-  import_too_large: 'This spreadsheet is too large. Split it into files of up to 10 MB.',
+  import_too_large:
+    'This spreadsheet is too large. The limit is 10 MB, and 60 MB once unpacked. Split it into several files.',
   import_too_many_rows: 'This spreadsheet has more than 10,000 rows. Split it into several files.',
   unsupported_file_type: 'This file is not a PDF or a picture.',
   import_unreadable: 'This file cannot be read. Save it as XLSX or CSV.',
@@ -43,4 +44,9 @@ export const errorsMessages = {
   mail_unavailable: 'The e-mail could not be sent. Try again later.',
   storage_full: 'The server has no room for files. Yours stay on this phone until it has.',
   passkey_failed: 'This phone could not use a passkey. You can always sign in with a code.',
+  import_too_many_columns: 'This spreadsheet has more than 300 columns. Split it into several files.',
+  import_unclosed_quote:
+    'A quotation mark in this file is not closed, so its rows cannot be told apart. Correct it, or save the file as XLSX.',
+  report_too_large:
+    'A report holds up to 2,000 measures. Filter the list, for example by floor, and try again.',
 };

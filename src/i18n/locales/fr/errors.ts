@@ -20,7 +20,8 @@ export const errorsMessages = {
   epoch_changed: 'Le serveur a été restauré. Ce téléphone renvoie ses modifications.',
   request_too_large: 'C’est trop volumineux pour le serveur.',
   file_too_large: 'Ce fichier dépasse 25 Mo.',
-  import_too_large: 'Ce tableau est trop volumineux. Divisez-le en fichiers de 10 Mo au plus.',
+  import_too_large:
+    'Ce tableau est trop volumineux. La limite est de 10 Mo, et de 60 Mo une fois décompressé. Divisez-le en plusieurs fichiers.',
   import_too_many_rows: 'Ce tableau compte plus de 10 000 lignes. Divisez-le en plusieurs fichiers.',
   unsupported_file_type: 'Ce fichier n’est ni un PDF ni une image.',
   import_unreadable: 'Ce fichier est illisible. Enregistrez-le en XLSX ou CSV.',
@@ -44,4 +45,9 @@ export const errorsMessages = {
   storage_full: 'Le serveur n’a plus de place. Vos fichiers restent sur ce téléphone en attendant.',
   passkey_failed:
     'Ce téléphone n’a pas pu utiliser de clé d’accès. Vous pouvez toujours vous connecter avec un code.',
+  import_too_many_columns: 'Ce tableau compte plus de 300 colonnes. Divisez-le en plusieurs fichiers.',
+  import_unclosed_quote:
+    'Un guillemet de ce fichier n’est pas fermé, ce qui empêche de distinguer les lignes. Corrigez-le ou enregistrez le fichier en XLSX.',
+  report_too_large:
+    'Un rapport contient jusqu’à 2000 mesures. Filtrez la liste, par exemple par étage, puis réessayez.',
 };

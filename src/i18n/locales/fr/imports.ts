@@ -1,1 +1,72 @@
-export const importsMessages = {};
+export const importsMessages = {
+  title: 'Import',
+  open: 'Importer un tableau',
+  kind: {
+    doors: 'Liste des portes',
+    lockingPlan: 'Plan de fermeture',
+  },
+  introduction: {
+    doors:
+      'Une ligne par porte. Les portes sont reconnues à leur numéro ; un nouvel import ne fait que les mettre à jour.',
+    lockingPlan:
+      'Les portes sont en lignes, les groupes de clés en colonnes. X donne l’accès ; un point, un tiret ou une cellule vide le retire. Importez d’abord les portes.',
+  },
+  example: 'Exemple',
+  exampleZone: 'Bureaux',
+  exampleTenants: 'Locataires',
+  exampleCleaning: 'Nettoyage',
+  limits:
+    'XLSX ou CSV, jusqu’à 10 Mo et 10 000 lignes. Vous voyez chaque modification avant l’enregistrement.',
+  offline: 'L’import nécessite une connexion.',
+  chooseFile: 'Choisir un fichier',
+  columns: 'Colonnes',
+  columnsUsed: '{{current}} colonnes utilisées sur {{total}}',
+  column: 'Colonne {{number}}',
+  row: 'Ligne {{number}}',
+  sheet: 'Feuille',
+  headingRow: 'En-têtes',
+  ignore: 'Ne pas importer',
+  missingLabelColumn: 'Aucune colonne de numéros de porte n’a été trouvée.',
+  defaultZone: 'Zone des portes qui n’en ont pas',
+  action: {
+    create: 'Nouveau',
+    update: 'Modifié',
+    keep: 'Inchangé',
+    skip: 'Ignoré',
+  },
+  problems: 'À vérifier',
+  newNames: {
+    doors_one: '{{count}} nouvelle zone',
+    doors_other: '{{count}} nouvelles zones',
+    lockingPlan_one: '{{count}} nouveau groupe de clés',
+    lockingPlan_other: '{{count}} nouveaux groupes de clés',
+  },
+  change: {
+    granted: 'Reçoit l’accès',
+    revoked: 'Perd l’accès',
+  },
+  error: {
+    missing_label: 'Le numéro de porte manque.',
+    duplicate_label: 'Une ligne précédente a le même numéro de porte.',
+    total_row: 'Cela ressemble à un total, pas à une porte.',
+    extra_cells: 'Cette ligne a plus de cellules que les en-têtes.',
+    value_too_long: '« {{column}} » compte plus de 120 caractères.',
+    formula_error: '« {{column}} » contient l’erreur de formule {{value}}',
+    invalid_compartment_pair: 'Une porte doit avoir deux compartiments différents, ou aucun.',
+    unknown_mark: 'Le signe « {{value}} » sous « {{column}} » est inconnu et ne donne aucun accès.',
+    missing_zone: 'Cette porte n’a pas de zone. Choisissez-en une ci-dessus.',
+    unknown_door: 'Cet immeuble n’a pas de porte avec ce numéro.',
+    ambiguous_door: 'Plusieurs portes ont déjà ce numéro.',
+    own_key_group: '« {{column}} » est le groupe de clés de cette porte et garde son accès.',
+    ambiguous_key_group:
+      'Plusieurs colonnes ou groupes de clés s’appellent « {{column}} » ; ces signes sont ignorés.',
+  },
+  confirm_one: 'Importer {{count}} ligne',
+  confirm_other: 'Importer {{count}} lignes',
+  nothingToImport: 'Ce fichier ne change rien.',
+  saving: 'Enregistrement sur ce téléphone',
+  savingMessage: 'En cas d’interruption, importez à nouveau le fichier. Rien n’est créé en double.',
+  doneTitle: 'Import terminé',
+  syncedMessage: 'Tout est arrivé sur le serveur.',
+  sendingMessage: 'Les modifications sont en cours d’envoi. Vous pouvez continuer à travailler.',
+};

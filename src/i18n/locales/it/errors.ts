@@ -20,7 +20,8 @@ export const errorsMessages = {
   epoch_changed: 'Il server è stato ripristinato. Il telefono sta inviando di nuovo le modifiche.',
   request_too_large: 'È troppo grande per il server.',
   file_too_large: 'Il file supera i 25 MB.',
-  import_too_large: 'La tabella è troppo grande. La divida in file fino a 10 MB.',
+  import_too_large:
+    'Questa tabella è troppo grande. Il limite è 10 MB, 60 MB una volta decompressa. La divida in più file.',
   import_too_many_rows: 'La tabella ha più di 10 000 righe. La divida in più file.',
   unsupported_file_type: 'Il file non è né un PDF né un’immagine.',
   import_unreadable: 'Impossibile leggere il file. Lo salvi come XLSX o CSV.',
@@ -42,4 +43,9 @@ export const errorsMessages = {
   mail_unavailable: 'Impossibile inviare l’e-mail. Riprovi più tardi.',
   storage_full: 'Il server non ha più spazio. Nel frattempo i file restano su questo telefono.',
   passkey_failed: 'Il telefono non ha potuto usare una passkey. Può sempre accedere con un codice.',
+  import_too_many_columns: 'Questa tabella ha più di 300 colonne. La divida in più file.',
+  import_unclosed_quote:
+    'Una virgoletta in questo file non è chiusa, quindi le righe non si distinguono. La corregga o salvi il file come XLSX.',
+  report_too_large:
+    'Un rapporto contiene fino a 2000 misure. Filtri l’elenco, ad esempio per piano, e riprovi.',
 };

@@ -1,3 +1,4 @@
 import { mail } from './mail.ts';
+import { reports } from './reports.ts';
 
-export const fr = { mail };
+export const fr = { mail, reports };

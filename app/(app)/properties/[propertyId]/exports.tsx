@@ -1,0 +1,1 @@
+export { ExportListScreen as default } from '@/src/components/exports/ExportListScreen';

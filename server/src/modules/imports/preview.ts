@@ -1,0 +1,23 @@
+import { resolveLayout } from './layout.ts';
+import { readSheets } from './read-sheets.ts';
+import { buildDoorRow, buildLockingPlanRow, listDataRows, markShiftedRows } from './rows.ts';
+import type { ImportKind, ImportMapping, ImportPreview } from './schemas.ts';
+
+export async function buildPreview(
+  kind: ImportKind,
+  content: Buffer,
+  mapping: ImportMapping = {},
+): Promise<ImportPreview> {
+  const sheets = await readSheets(content);
+  const layout = { ...resolveLayout(kind, sheets, mapping), sheetNames: sheets.map(({ name }) => name) };
+  const { rows = [], isDelimitedText } = sheets[layout.sheetIndex] ?? {};
+  const headingCells = rows[layout.headingRowNumber - 1];
+  const dataRows = markShiftedRows(
+    listDataRows(rows, layout),
+    isDelimitedText && headingCells ? headingCells.length : Infinity,
+  );
+
+  return kind === 'doors'
+    ? { kind, ...layout, rows: dataRows.map((row) => buildDoorRow(row, layout.columns)) }
+    : { kind, ...layout, rows: dataRows.map((row) => buildLockingPlanRow(row, layout.columns)) };
+}
