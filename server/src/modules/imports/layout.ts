@@ -83,15 +83,23 @@ function findMaxIndex(scores: number[]): number {
   return Math.max(scores.indexOf(Math.max(...scores)), 0);
 }
 
+/** Counts the named fields. A better match adds slightly more, so "Tür" above "Nr." beats "Tür" alone. */
+function scoreHeadings(columns: CandidateColumn[]): number {
+  const fields = detectFields('doors', columns);
+  return columns.reduce(
+    (score, { match }, index) => (match && fields[index] ? score + 1 - match.rank / 1000 : score),
+    0,
+  );
+}
+
 /** Returns the number of the row that names the most fields or, when none names any, of the first full row. */
 function findHeadingRowNumber(kind: ImportKind, rows: string[][]): number {
   const searchedRows = rows.slice(0, HEADING_SEARCH_ROW_COUNT);
-  const matchCounts = searchedRows.map(
-    (_, index) =>
-      new Set(listCandidateColumns(searchedRows, index + 1).flatMap(({ match }) => match?.field ?? [])).size,
+  const matchScores = searchedRows.map((_, index) =>
+    scoreHeadings(listCandidateColumns(searchedRows, index + 1)),
   );
-  const scores = matchCounts.some(Boolean)
-    ? matchCounts
+  const scores = matchScores.some(Boolean)
+    ? matchScores
     : searchedRows.map((cells) => cells.filter(Boolean).length);
   const rowIndex = findMaxIndex(scores);
   return kind === 'lockingPlan' && hasKeyGroupRow(rows, rowIndex) ? rowIndex + 2 : rowIndex + 1;

@@ -70,7 +70,7 @@ function readDelimitedText(content: Buffer): Sheet {
   if (!iconv.encodingExists(encoding)) {
     throw new ApiError('import_unreadable', `file has the unsupported encoding ${encoding}`);
   }
-  const text = iconv.decode(content, encoding);
+  const text = iconv.decode(content, encoding).replace(/\r\n?/g, '\n');
   // Empty lines mislead the delimiter detection, but the row numbers need them.
   const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: true }).meta;
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });

@@ -35,7 +35,7 @@ export function listDataRows(rows: string[][], { headingRowNumber, columns }: Sh
   const labelKeys = new Set<string>();
 
   function validateLabel(label: string): ImportRowError[] {
-    if (label === '') {
+    if (!/[\p{L}\p{N}]/u.test(label)) {
       return [{ code: 'missing_label' }];
     }
     if (labelKeys.has(getNameKey(label))) {

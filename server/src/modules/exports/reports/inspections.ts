@@ -1,4 +1,4 @@
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import { loadReportPhotos } from './photos.ts';
 import { inspections, photos, revisions } from '../../../database/schema/records.ts';
@@ -9,7 +9,13 @@ import type { ReportEntry, ReportText, Tone } from '../report.ts';
 
 export type ReportedInspection = Row<'inspection'> & { lastEdit?: { createdAt: string; authorId: string } };
 
-/** An edit changes a field, removes a photo, or adds a photo that was taken after the inspection. */
+// Creating a photo writes no revision, and its arrival time says nothing after work offline.
+const isLaterPhoto = or(
+  gt(photos.capturedAt, sql`${inspections.doneAt} + interval '1 minute'`),
+  ne(photos.authorId, inspections.doneBy),
+);
+
+/** An edit changes a field, removes a photo or adds one later. */
 async function listEdits(
   { transaction, property }: ExportContext,
   inspectionIds: string[],
@@ -35,7 +41,7 @@ async function listEdits(
     .select({ inspectionId: photos.parentId, createdAt: photos.createdAt, authorId: photos.authorId })
     .from(photos)
     .innerJoin(inspections, eq(inspections.id, photos.parentId))
-    .where(and(isOfInspection, gt(photos.capturedAt, inspections.doneAt)));
+    .where(and(isOfInspection, isLaterPhoto));
   return [...fieldEdits, ...photoRemovals, ...photoAdditions].sort((first, second) =>
     first.createdAt.localeCompare(second.createdAt),
   );
