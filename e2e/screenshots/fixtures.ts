@@ -29,7 +29,9 @@ async function captureStableScreen(page: Page, filePath: string) {
     .poll(
       async () => {
         const image = await page.screenshot({ path: filePath, animations: 'disabled' });
-        const isStable = image.equals(previousImage);
+        const isStable =
+          image.equals(previousImage) &&
+          (await page.getByTestId('skeleton').filter({ visible: true }).count()) === 0;
         previousImage = image;
         // A camera preview or a call never stops changing.
         return isStable || (await page.locator('video:visible').count()) > 0;

@@ -16,3 +16,7 @@ export async function buildPdfFile(name: string, { pageCount = 1, userPassword =
 export function getDrawnPdfPages(page: Page) {
   return page.getByTestId('pdf-view').locator('canvas');
 }
+
+export function buildTextFile(name: string, lines: string[]) {
+  return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n')) };
+}

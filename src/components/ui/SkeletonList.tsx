@@ -11,7 +11,7 @@ const CARD_OPACITIES = [1, 0.7, 0.45, 0.2];
 export function SkeletonList(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+    <View role="progressbar" aria-label={t('common.loading')} style={styles.list} testID="skeleton">
       {CARD_OPACITIES.map((opacity) => (
         <SurfaceCard key={opacity} style={[styles.card, { opacity }]}>
           <View style={styles.tile} />
