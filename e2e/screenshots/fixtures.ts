@@ -33,8 +33,10 @@ async function captureStableScreen(page: Page, filePath: string) {
           image.equals(previousImage) &&
           (await page.getByTestId('skeleton').filter({ visible: true }).count()) === 0;
         previousImage = image;
-        // A camera preview or a call never stops changing.
-        return isStable || (await page.locator('video:visible').count()) > 0;
+        // A video or a spinner in a sheet never stops changing.
+        return (
+          isStable || (await page.locator('video:visible, [role=dialog] [role=progressbar]').count()) > 0
+        );
       },
       { intervals: [200], message: `two consecutive captures of ${filePath} are equal` },
     )

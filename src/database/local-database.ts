@@ -16,6 +16,10 @@ export type TableChangeListener = (tableNames: ReadonlySet<string>) => void;
 export type LocalDatabase = QueryExecutor & {
   /** `callback` must use only `transaction`: a statement on the database would wait for it and deadlock. */
   runTransaction<Result>(callback: (transaction: QueryExecutor) => Promise<Result>): Promise<Result>;
+  /** Runs reads that see one state of the database, without the two statements of a transaction. */
+  runQueries<Result>(callback: (executor: QueryExecutor) => Promise<Result>): Promise<Result>;
+  /** Runs a write that no query depends on, without notifying the listeners. */
+  runUnobserved<Result>(callback: (executor: QueryExecutor) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each committed write. Returns the function that unsubscribes. */
   subscribeToChanges(listener: TableChangeListener): () => void;
 };
@@ -64,6 +68,12 @@ export function createLocalDatabase(connection: SqliteConnection): LocalDatabase
   return Object.assign(lockingExecutor, {
     runTransaction<Result>(callback: (transaction: QueryExecutor) => Promise<Result>): Promise<Result> {
       return runExclusive(() => directExecutor.transaction(callback));
+    },
+    runQueries<Result>(callback: (executor: QueryExecutor) => Promise<Result>): Promise<Result> {
+      return runExclusive(() => callback(directExecutor));
+    },
+    runUnobserved<Result>(callback: (executor: QueryExecutor) => Promise<Result>): Promise<Result> {
+      return mutex.runExclusive(() => callback(directExecutor));
     },
     subscribeToChanges(listener: TableChangeListener): () => void {
       listeners.add(listener);

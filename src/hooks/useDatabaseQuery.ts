@@ -9,7 +9,7 @@ type DatabaseQueryOptions<Data> = {
   key: QueryKey;
   /** Every table that `read` uses. A write to one of them runs `read` again. */
   tables: readonly Table[];
-  /** Runs in one transaction. It returns null, never undefined, for a missing record. */
+  /** Runs while no write can. It returns null, never undefined, for a missing record. */
   read: (executor: QueryExecutor) => Promise<Data>;
   /** Shows the previous result while a changed filter or limit loads. */
   keepsPreviousData?: boolean;
@@ -24,7 +24,7 @@ export function useDatabaseQuery<Data>({
   const { database } = useRuntime();
   return useQuery({
     queryKey: key,
-    queryFn: () => database.runTransaction(read),
+    queryFn: () => database.runQueries(read),
     meta: { tableNames: tables.map(getTableName) },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

@@ -9,7 +9,7 @@ import {
   fetchImportPreview,
   type ImportFile,
   pickImportFile,
-} from '@/src/application/imports';
+} from '@/src/application/import-files';
 import { IMPORT_SOURCE_TABLES, loadExistingRecords } from '@/src/database/repositories/import-sources';
 import { planAccessImport } from '@/src/domain/imports/access-plan';
 import { planDoorImport } from '@/src/domain/imports/door-plan';

@@ -14,9 +14,9 @@ const COUNTED_TABLE_NAMES = [outboxEntries, localFiles, rejectedChanges].map(get
 
 /** Copies the counts and the time of the last sync from the database to the store. */
 export function loadSyncStatus({ database, syncStatusStore }: SyncContext): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    const lastSyncedAt = await findDeviceValue(transaction, LAST_SYNCED_AT);
-    syncStatusStore.setState({ ...(await getSyncCounts(transaction)), lastSyncedAt });
+  return database.runQueries(async (executor) => {
+    const lastSyncedAt = await findDeviceValue(executor, LAST_SYNCED_AT);
+    syncStatusStore.setState({ ...(await getSyncCounts(executor)), lastSyncedAt });
   });
 }
 

@@ -34,7 +34,7 @@ export const paperTheme: MD3Theme = {
       level0: colorTokens.transparent,
       level1: colorTokens.sheet,
       level2: colorTokens.card,
-      level3: colorTokens.card,
+      level3: colorTokens.sheet,
       level4: colorTokens.raised,
       level5: colorTokens.raised,
     },

@@ -40,8 +40,8 @@ export function ComponentDetailScreen({ component }: Props): ReactElement {
           overline={joinDetails(t('terms.entity.component'), component.kind)}
           title={component.name}
           description={component.location}
+          badges={<TargetBadges target={component} />}
         />
-        <TargetBadges target={component} />
         <ConflictNotice entity="component" record={component} />
         <SurfaceCard isSummary style={styles.facts}>
           <LabeledValue label={t('terms.field.manufacturer')} value={component.manufacturer} />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
-import { colorTokens, radiusScale, spacingScale } from '@/src/theme/tokens';
+import { spacingScale } from '@/src/theme/tokens';
 
 import { AppText } from '../ui/AppText';
+import { ProgressTrack } from '../ui/ProgressTrack';
 
 /** `progress` runs from 0 to 1. */
 type Props = { label: string; progress: number };
@@ -15,19 +15,11 @@ export function TransferProgress({ label, progress }: Props): ReactElement {
       <AppText variant="caption" color="secondary">
         {label}
       </AppText>
-      <View>
-        <ProgressBar
-          aria-label={label}
-          progress={progress}
-          color={progress < 1 ? colorTokens.progress : colorTokens.positive}
-          style={styles.bar}
-        />
-      </View>
+      <ProgressTrack label={label} progress={progress} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacingScale.sm },
-  bar: { borderRadius: radiusScale.round },
 });

@@ -41,8 +41,8 @@ export function DoorDetailScreen({ door }: Props): ReactElement {
           colorHex={door.zone?.colorHex}
           title={t('doors.title', { label: door.label })}
           description={door.room}
+          badges={<TargetBadges target={door} />}
         />
-        <TargetBadges target={door} />
         <ConflictNotice entity="door" record={door} />
         <DoorSummaryCard door={door} />
       </TargetDetailBody>

@@ -29,7 +29,7 @@ export function ExportSheet({ subject, onClose }: Props): ReactElement {
   return (
     <Sheet onClose={onClose}>
       <SheetContent title={t(`reports.name.${subject.kind}`)}>
-        {!isOnline && <AppText color="secondary">{t('reports.offline')}</AppText>}
+        {!isOnline && !isStarted && <AppText color="secondary">{t('reports.offline')}</AppText>}
         {isStarted && <ExportStatus subject={subject} onShared={onClose} />}
         {!isStarted && unsyncedCount !== undefined && (
           <>

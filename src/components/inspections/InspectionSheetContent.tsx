@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
   checklist: { flexGrow: 0, flexShrink: 1 },
   noteRow: { flexDirection: 'row', gap: spacingScale.sm },
   noteField: { flex: 1 },
-  noteInput: { minHeight: 86, maxHeight: 86 },
+  noteInput: { minHeight: 62, maxHeight: 62 },
 });

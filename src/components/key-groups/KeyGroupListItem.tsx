@@ -22,7 +22,7 @@ export function KeyGroupListItem({ keyGroup }: Props): ReactElement {
       title={keyGroup.name}
       subtitle={count !== undefined && t('zones.keyGroups.opensDoors', { count })}
       leading={<ColorTile icon="key" colorHex={keyGroup.colorHex} />}
-      trailing={keyGroup.isPending ? <PendingBadge /> : undefined}
+      badges={keyGroup.isPending && <PendingBadge />}
       onPress={() => router.navigate(getRecordPath(keyGroup.propertyId, 'keyGroup', keyGroup.id))}
     />
   );

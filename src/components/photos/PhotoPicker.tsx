@@ -117,9 +117,9 @@ export function PhotoPicker({ photos, capture, onRemove, isCompact }: Props): Re
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacingScale.xs },
-  cell: { width: '25%', padding: spacingScale.xs },
-  compactCell: { width: 76 },
-  tile: { height: 88, borderRadius: radiusScale.input, backgroundColor: colorTokens.raised },
+  cell: { width: '25%', height: 96, padding: spacingScale.xs },
+  compactCell: { width: 76, height: 72 },
+  tile: { flex: 1, borderRadius: radiusScale.input, backgroundColor: colorTokens.raised },
   centered: { alignItems: 'center', justifyContent: 'center', gap: 6 },
   cameraTile: { backgroundColor: getTint(colorTokens.action) },
 });

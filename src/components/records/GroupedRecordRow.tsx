@@ -16,6 +16,7 @@ export function GroupedRecordRow({ record }: Props): ReactElement {
     case 'door':
       return (
         <RecordLinkRow
+          isGrouped
           entity="door"
           record={record}
           title={record.label}
@@ -25,6 +26,7 @@ export function GroupedRecordRow({ record }: Props): ReactElement {
     case 'component':
       return (
         <RecordLinkRow
+          isGrouped
           entity="component"
           record={record}
           title={record.name}
@@ -35,6 +37,7 @@ export function GroupedRecordRow({ record }: Props): ReactElement {
       const number = record.measureNumber !== null && t('measures.number', { number: record.measureNumber });
       return (
         <RecordLinkRow
+          isGrouped
           entity="measure"
           record={record}
           title={record.title}

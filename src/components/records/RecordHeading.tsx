@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacingScale } from '@/src/theme/tokens';
@@ -6,10 +6,10 @@ import { spacingScale } from '@/src/theme/tokens';
 import { AppText } from '../ui/AppText';
 import { ColorDot } from '../ui/ColorDot';
 
-type Props = { overline: string; colorHex?: string; title: string; description?: string };
+type Props = { overline: string; colorHex?: string; title: string; description?: string; badges?: ReactNode };
 
 /** The first block of a record's screen. */
-export function RecordHeading({ overline, colorHex, title, description }: Props): ReactElement {
+export function RecordHeading({ overline, colorHex, title, description, badges }: Props): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={styles.overlineRow}>
@@ -18,9 +18,12 @@ export function RecordHeading({ overline, colorHex, title, description }: Props)
           {overline}
         </AppText>
       </View>
-      <AppText role="heading" variant="recordTitle" selectable>
-        {title}
-      </AppText>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="recordTitle" selectable style={styles.title}>
+          {title}
+        </AppText>
+        {badges}
+      </View>
       {Boolean(description) && (
         <AppText color="secondary" selectable>
           {description}
@@ -34,4 +37,12 @@ const styles = StyleSheet.create({
   heading: { gap: spacingScale.xs },
   overlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
   overline: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacingScale.xs,
+  },
+  title: { flexShrink: 1 },
 });

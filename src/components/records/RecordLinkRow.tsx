@@ -14,14 +14,16 @@ type Props = {
   record: { id: string; scopeId: string };
   title: string;
   detail?: string;
+  /** Omits the entity's name, which the section's header already shows. */
+  isGrouped?: boolean;
 };
 
-export function RecordLinkRow({ entity, record, title, detail }: Props): ReactElement {
+export function RecordLinkRow({ entity, record, title, detail, isGrouped }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <ItemRow
       title={title}
-      subtitle={joinDetails(t(`terms.entity.${entity}`), detail)}
+      subtitle={joinDetails(!isGrouped && t(`terms.entity.${entity}`), detail)}
       leading={<IconTile icon={ENTITY_ICONS[entity]} />}
       onPress={() => router.navigate(getRecordPath(record.scopeId, entity, record.id))}
     />

@@ -69,7 +69,10 @@ export function ReminderListScreen(): ReactElement {
 
   return (
     <>
-      <PageTitle title={t('terms.tab.reminders')} action={hasReminders && filterChip}>
+      <PageTitle
+        title={t('terms.tab.reminders')}
+        action={hasReminders && actor.role !== 'viewer' && filterChip}
+      >
         {hasReminders && canCreateRecord(actor, 'inspection') && <NotificationPrompt />}
       </PageTitle>
       <QueryContent query={query}>

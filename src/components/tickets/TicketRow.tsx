@@ -21,7 +21,7 @@ export function TicketRow({ ticket }: Props): ReactElement {
       title={ticket.title}
       subtitle={joinDetails(t(`tickets.priority.${ticket.priority}`), t(`terms.ticketState.${ticket.state}`))}
       leading={<IconTile icon={ENTITY_ICONS.ticket} tone={getTicketTone(ticket)} />}
-      trailing={ticket.isPending ? <PendingBadge /> : undefined}
+      badges={ticket.isPending && <PendingBadge />}
       onPress={() => router.navigate(getTicketPath(ticket))}
     />
   );

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type ColorToken, sizeScale, spacingScale } from '@/src/theme/tokens';
 
 import { AppText } from './AppText';
+import { BadgeRow } from './BadgeRow';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+const MIN_WIDTH_FOR_TRAILING_BADGES = 380;
 
 type Props = {
   title: string;
@@ -14,6 +17,8 @@ type Props = {
   leading?: ReactNode;
   /** Defaults to a chevron when the row is pressable. Pass null for nothing. */
   trailing?: ReactNode;
+  /** They replace `trailing`, or follow the subtitle on a narrow screen and with enlarged text. */
+  badges?: ReactNode;
   isSelected?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
@@ -26,12 +31,20 @@ export function ItemRow({
   subtitle,
   leading,
   trailing,
+  badges,
   isSelected,
   onPress,
   onLongPress,
   testID,
 }: Props): ReactElement {
-  const hasChevron = onPress !== undefined && trailing === undefined;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGES;
+  const accessory =
+    onPress && trailing === undefined ? (
+      <Icon name="chevron-right" size="medium" color="tertiary" />
+    ) : (
+      trailing
+    );
   const content = (
     <>
       {leading}
@@ -44,8 +57,9 @@ export function ItemRow({
             {subtitle}
           </AppText>
         )}
+        {badges && isNarrow && <BadgeRow>{badges}</BadgeRow>}
       </View>
-      {hasChevron ? <Icon name="chevron-right" size="medium" color="tertiary" /> : trailing}
+      {badges && !isNarrow ? <View style={styles.badges}>{badges}</View> : accessory}
     </>
   );
 
@@ -74,5 +88,6 @@ const styles = StyleSheet.create({
     minHeight: sizeScale.row,
     paddingVertical: 10,
   },
+  badges: { alignItems: 'flex-end', gap: spacingScale.xs, maxWidth: '40%' },
   texts: { flex: 1, gap: spacingScale.xxs },
 });

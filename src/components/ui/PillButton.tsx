@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacingScale.sm,
     minHeight: sizeScale.control,
-    paddingHorizontal: spacingScale.page,
+    paddingHorizontal: 18,
     paddingVertical: spacingScale.xs,
     borderRadius: radiusScale.round,
   },

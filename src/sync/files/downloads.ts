@@ -10,9 +10,9 @@ import { findRecordRow } from '@/src/database/repositories/record-rows';
 import { type LocalFile, localFiles } from '@/src/database/schema/local-files';
 import { buildFileName, type StoredFile } from '@/src/domain/stored-file';
 
+import { evictFiles, getCacheLimit } from './file-cache';
 import { findRootRecord } from '../root-record';
 import type { SyncContext } from '../sync-context';
-import { evictFiles, getCacheLimit } from './file-cache';
 
 /** A generous estimate of one thumbnail, so that the prefetched ones fit into the cache. */
 const THUMBNAIL_BUDGET_BYTES = 100 * 1024;
@@ -37,7 +37,9 @@ function registerDownload(
   { entity, recordId, variant }: RecordFileRequest,
   file: StoredFile,
 ): Promise<LocalFile | undefined> {
-  return database.runTransaction(async (transaction) => {
+  // Notifying about each of thousands of thumbnails would reload every open list as often.
+  const runWrite = variant === 'thumbnail' ? database.runUnobserved : database.runTransaction;
+  return runWrite(async (transaction) => {
     const record = await findRecordRow(transaction, entity, recordId);
     if (!record) {
       return undefined;
