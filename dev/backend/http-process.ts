@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 
@@ -14,6 +14,7 @@ type HttpProcessOptions = {
 };
 
 export type HttpProcess = {
+  pid: number | undefined;
   /** Sends `signal`, by default SIGTERM, and waits for the exit. Does nothing after an exit. */
   stop(signal?: NodeJS.Signals): Promise<void>;
 };
@@ -53,5 +54,5 @@ export async function startHttpProcess(options: HttpProcessOptions): Promise<Htt
     }
     await delay(HEALTH_POLL_INTERVAL_MS);
   }
-  return { stop };
+  return { pid: childProcess.pid, stop };
 }

@@ -1,7 +1,11 @@
+import { and, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
 import type { Entity } from '@/server/src/rules/enums';
 import { getLabelSortKey } from '@/server/src/rules/sorting';
 import { foldText } from '@/server/src/rules/text';
 import type { FieldValues } from '@/src/domain/field-values';
+import { splitSearchTerms } from '@/src/domain/search-terms';
 
 const SEARCH_FIELDS_BY_ENTITY: Partial<Record<Entity, string[]>> = {
   measure: ['title', 'measureNumber', 'floor', 'room'],
@@ -30,4 +34,9 @@ export function getDerivedColumns(
     searchText: searchFields && foldText(searchFields.map((field) => record[field]).join(' ')),
     sortKey: sortField && getLabelSortKey(String(record[sortField])),
   };
+}
+
+/** Matches the rows whose `searchText` contains every term of `input`. Unlike LIKE, instr has no wildcards. */
+export function buildSearchCondition(searchText: SQLiteColumn, input = ''): SQL | undefined {
+  return and(...splitSearchTerms(input).map((term) => sql`instr(${searchText}, ${term}) > 0`));
 }

@@ -56,10 +56,10 @@ export function buildReminderFormValues({
 export function listDoorsWithoutReminder(
   doorIds: string[],
   title: string,
-  reminders: Pick<ReminderPayload, 'title' | 'targetId'>[],
+  reminders: { title: string; targetIds: string[] }[],
 ): string[] {
   const foldedTitle = foldText(normalizeText(title));
   const sameTitleReminders = reminders.filter((reminder) => foldText(reminder.title) === foldedTitle);
-  const excludedIds = new Set(sameTitleReminders.map((reminder) => reminder.targetId));
+  const excludedIds = new Set(sameTitleReminders.flatMap((reminder) => reminder.targetIds));
   return doorIds.filter((doorId) => !excludedIds.has(doorId));
 }

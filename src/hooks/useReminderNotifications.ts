@@ -25,11 +25,13 @@ import { useToday } from './useToday';
 function buildNotification({
   date,
   triggerAt,
-  reminders: [reminder, ...otherReminders],
+  reminders,
 }: NotificationGroup<NotifiedReminder>): ReminderNotification {
+  const [reminder] = reminders;
+  const totalCount = reminders.reduce((sum, { reminderCount }) => sum + reminderCount, 0);
   const lines = [joinDetails(formatReminderName(reminder), formatDueState(reminder, date))];
-  if (otherReminders.length > 0) {
-    lines.push(i18n.t('reminders.notification.more', { count: otherReminders.length }));
+  if (totalCount > 1) {
+    lines.push(i18n.t('reminders.notification.more', { count: totalCount - 1 }));
   }
   return { propertyId: reminder.propertyId, triggerAt, title: reminder.propertyName, body: lines.join('\n') };
 }

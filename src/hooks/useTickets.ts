@@ -1,7 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { LinkOption } from '@/src/database/repositories/link-options';
-import { listTicketLinkOptions, TICKET_LINK_TABLES } from '@/src/database/repositories/ticket-links';
+import {
+  listTicketLinkOptions,
+  listTicketLinks,
+  TICKET_LINK_TABLES,
+} from '@/src/database/repositories/ticket-links';
 import {
   findTicket,
   listTickets,
@@ -9,9 +14,10 @@ import {
   type TicketFilter,
   type TicketView,
 } from '@/src/database/repositories/tickets';
-import type { TicketLinkType } from '@/src/domain/tickets';
+import type { TicketLinkValues } from '@/src/domain/tickets';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { type ExternalSearch, useRowLimit } from './useRowLimit';
 
 /** A `propertyId` of null selects the support tickets. */
 export function useTickets(
@@ -36,11 +42,26 @@ export function useTicket(propertyId: string | null, ticketId: string): UseQuery
   });
 }
 
-export function useTicketLinkOptions(propertyId: string, linkedType: TicketLinkType | null): LinkOption[] {
-  const query = useDatabaseQuery({
-    key: ['ticketLinkOptions', propertyId, linkedType],
+type TicketLinkOptions = { records: LinkOption[]; search: ExternalSearch };
+
+/** Returns one page of the records that match the search, and always the selected one. */
+export function useTicketLinkOptions(
+  propertyId: string,
+  { linkedType, linkedId }: TicketLinkValues,
+): TicketLinkOptions {
+  const [searchText, setSearchText] = useState('');
+  const { limit, loadMore } = useRowLimit();
+  const { data: records = [] } = useDatabaseQuery({
+    key: ['ticketLinkOptions', propertyId, linkedType, linkedId, searchText, limit],
     tables: TICKET_LINK_TABLES,
-    read: async (executor) => (linkedType ? listTicketLinkOptions(executor, propertyId, linkedType) : []),
+    keepsPreviousData: true,
+    async read(executor) {
+      const matches = linkedType
+        ? await listTicketLinkOptions(executor, propertyId, linkedType, { searchText, limit })
+        : [];
+      const selectedRecords = await listTicketLinks(executor, [{ linkedType, linkedId }]);
+      return [...selectedRecords, ...matches.filter(({ id }) => id !== linkedId)];
+    },
   });
-  return query.data ?? [];
+  return { records, search: { onChangeText: setSearchText, onEndReached: () => loadMore(records.length) } };
 }

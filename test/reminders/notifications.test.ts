@@ -68,7 +68,7 @@ it.each([
       { title: 'Assigned to another member', assigneeId: randomUUID() },
       { title: 'Paused', assigneeId: TEST_USER.id, active: false },
       { title: 'Unassigned' },
-    ].map((values) => buildRecord('reminder', values)),
+    ].map((values, index) => buildRecord('reminder', { ...values, nextDue: addDays('2027-03-01', index) })),
   });
 
   const reminders = await listNotifiedReminders(database, TEST_USER.id);

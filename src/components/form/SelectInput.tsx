@@ -2,6 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { ExternalSearch } from '@/src/hooks/useRowLimit';
+
 import { FieldFrame } from './FieldFrame';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -14,6 +16,7 @@ export type SelectOptions = {
   /** Adds an option with this label that selects null. */
   emptyLabel?: string;
   icon?: IconName;
+  externalSearch?: ExternalSearch;
 };
 
 type Props = SelectOptions & {
@@ -31,6 +34,7 @@ export function SelectInput({
   options,
   emptyLabel,
   icon = 'chevron-down',
+  externalSearch,
   value,
   onChange,
 }: Props): ReactElement {
@@ -62,6 +66,7 @@ export function SelectInput({
           title={label}
           options={emptyLabel === undefined ? options : [{ value: null, label: emptyLabel }, ...options]}
           value={selectedOption?.value ?? null}
+          externalSearch={externalSearch}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
         />

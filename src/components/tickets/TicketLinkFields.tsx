@@ -17,7 +17,10 @@ export function TicketLinkFields({ control }: Props): ReactElement {
   const { property } = useCurrentProperty();
   const { field: typeField } = useController({ control, name: 'linkedType' });
   const { field: idField, fieldState } = useController({ control, name: 'linkedId' });
-  const records = useTicketLinkOptions(property.id, typeField.value);
+  const { records, search } = useTicketLinkOptions(property.id, {
+    linkedType: typeField.value,
+    linkedId: idField.value,
+  });
 
   function changeType(linkedType: string | null): void {
     if (linkedType !== typeField.value) {
@@ -46,6 +49,7 @@ export function TicketLinkFields({ control }: Props): ReactElement {
             label,
             description: detail ?? undefined,
           }))}
+          externalSearch={search}
           value={idField.value}
           onChange={idField.onChange}
         />

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
+import type { ExternalSearch } from '@/src/hooks/useRowLimit';
 import { playSelectionHaptic } from '@/src/services/haptics';
 
 import { Icon } from './Icon';
@@ -17,6 +18,7 @@ type Props<Value extends string | null> = {
   title: string;
   options: readonly Option<Value>[];
   value: Value | undefined;
+  externalSearch?: ExternalSearch;
   onSelect: (value: Value) => void;
   onClose: () => void;
 };
@@ -26,6 +28,7 @@ export function OptionSheet<Value extends string | null>({
   title,
   options,
   value,
+  externalSearch,
   onSelect,
   onClose,
 }: Props<Value>): ReactElement {
@@ -49,8 +52,16 @@ export function OptionSheet<Value extends string | null>({
     );
   }
 
-  if (options.length > MAX_UNSEARCHABLE_OPTION_COUNT) {
-    return <SearchSheet title={title} items={options} renderItem={renderOption} onClose={onClose} />;
+  if (externalSearch || options.length > MAX_UNSEARCHABLE_OPTION_COUNT) {
+    return (
+      <SearchSheet
+        title={title}
+        items={options}
+        externalSearch={externalSearch}
+        renderItem={renderOption}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Sheet onClose={onClose}>

@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -8,6 +8,7 @@ import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { matchesSearch } from '@/src/domain/search-terms';
+import type { ExternalSearch } from '@/src/hooks/useRowLimit';
 import { spacingScale } from '@/src/theme/tokens';
 
 import { AppText } from './AppText';
@@ -20,6 +21,8 @@ type Props<Item extends SearchableItem> = {
   title: string;
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
+  /** When set, `items` are already filtered. */
+  externalSearch?: ExternalSearch;
   onClose: () => void;
 };
 
@@ -32,12 +35,16 @@ function SearchSheetContent<Item extends SearchableItem>({
   title,
   items,
   renderItem,
+  externalSearch,
 }: Omit<Props<Item>, 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const [searchText, setSearchText] = useState('');
+  const reportSearchText = externalSearch?.onChangeText;
+  useEffect(() => reportSearchText?.(searchText), [reportSearchText, searchText]);
+  useEffect(() => () => reportSearchText?.(''), [reportSearchText]);
 
   return (
     <>
@@ -48,7 +55,12 @@ function SearchSheetContent<Item extends SearchableItem>({
         <SearchInput value={searchText} onChangeText={setSearchText} />
       </View>
       <FlashList
-        data={items.filter((item) => matchesSearch(`${item.label} ${item.description ?? ''}`, searchText))}
+        onEndReached={externalSearch?.onEndReached}
+        data={
+          externalSearch
+            ? items
+            : items.filter((item) => matchesSearch(`${item.label} ${item.description ?? ''}`, searchText))
+        }
         renderItem={({ item }) => renderItem(item)}
         renderScrollComponent={renderScrollComponent}
         ItemSeparatorComponent={ItemSeparator}

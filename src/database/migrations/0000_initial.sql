@@ -127,6 +127,100 @@ CREATE TABLE `local_files` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `local_files_by_record` ON `local_files` (`record_id`,`variant`);--> statement-breakpoint
 CREATE INDEX `local_files_by_upload_state` ON `local_files` (`upload_state`);--> statement-breakpoint
+CREATE TABLE `inspections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`is_pending` integer DEFAULT false NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`property_id` text NOT NULL,
+	`reminder_id` text,
+	`title` text NOT NULL,
+	`target_type` text NOT NULL,
+	`target_id` text,
+	`due_on` text,
+	`done_by` text NOT NULL,
+	`done_at` text NOT NULL,
+	`result` text NOT NULL,
+	`note` text NOT NULL,
+	`checklist` text NOT NULL,
+	`ticket_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `inspections_by_reminder` ON `inspections` (`reminder_id`,`due_on`);--> statement-breakpoint
+CREATE INDEX `inspections_by_target` ON `inspections` (`target_id`,`deleted_at`,`done_at`,`result`);--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`is_pending` integer DEFAULT false NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`ticket_id` text NOT NULL,
+	`client_id` text NOT NULL,
+	`author_id` text NOT NULL,
+	`author_name` text,
+	`body` text NOT NULL,
+	`photo_id` text,
+	`message_seq` integer,
+	`sent_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `messages_by_ticket` ON `messages` (`ticket_id`,`message_seq`);--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`is_pending` integer DEFAULT false NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`property_id` text NOT NULL,
+	`title` text NOT NULL,
+	`target_type` text NOT NULL,
+	`target_id` text,
+	`interval_unit` text NOT NULL,
+	`interval_count` integer NOT NULL,
+	`next_due` text NOT NULL,
+	`anchor_day` integer NOT NULL,
+	`assignee_id` text,
+	`active` integer NOT NULL,
+	`checklist` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `reminders_by_property` ON `reminders` (`property_id`,`deleted_at`,`active`,`next_due`,`id`);--> statement-breakpoint
+CREATE INDEX `reminders_by_target` ON `reminders` (`target_id`);--> statement-breakpoint
+CREATE TABLE `tickets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`deleted_at` text,
+	`is_pending` integer DEFAULT false NOT NULL,
+	`is_stale` integer DEFAULT false NOT NULL,
+	`search_text` text NOT NULL,
+	`property_id` text,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`description` text NOT NULL,
+	`priority` text NOT NULL,
+	`state` text NOT NULL,
+	`assignee_id` text,
+	`linked_type` text,
+	`linked_id` text,
+	`inspection_id` text,
+	`created_by` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `tickets_by_property` ON `tickets` (`property_id`,`state`);--> statement-breakpoint
+CREATE INDEX `tickets_by_linked` ON `tickets` (`linked_id`);--> statement-breakpoint
 CREATE TABLE `outbox_entries` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -193,31 +287,6 @@ CREATE TABLE `documents` (
 );
 --> statement-breakpoint
 CREATE INDEX `documents_by_property` ON `documents` (`property_id`,`type`,`sort_key`);--> statement-breakpoint
-CREATE TABLE `inspections` (
-	`id` text PRIMARY KEY NOT NULL,
-	`scope_id` text NOT NULL,
-	`version` integer NOT NULL,
-	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`deleted_at` text,
-	`is_pending` integer DEFAULT false NOT NULL,
-	`is_stale` integer DEFAULT false NOT NULL,
-	`property_id` text NOT NULL,
-	`reminder_id` text,
-	`title` text NOT NULL,
-	`target_type` text NOT NULL,
-	`target_id` text,
-	`due_on` text,
-	`done_by` text NOT NULL,
-	`done_at` text NOT NULL,
-	`result` text NOT NULL,
-	`note` text NOT NULL,
-	`checklist` text NOT NULL,
-	`ticket_id` text NOT NULL
-);
---> statement-breakpoint
-CREATE INDEX `inspections_by_reminder` ON `inspections` (`reminder_id`,`due_on`);--> statement-breakpoint
-CREATE INDEX `inspections_by_target` ON `inspections` (`target_id`,`done_at`);--> statement-breakpoint
 CREATE TABLE `measures` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope_id` text NOT NULL,
@@ -244,8 +313,10 @@ CREATE TABLE `measures` (
 );
 --> statement-breakpoint
 CREATE INDEX `measures_by_property` ON `measures` (`property_id`,`deleted_at`,`recorded_at`,`floor`,`trade`,`status`);--> statement-breakpoint
-CREATE INDEX `measures_by_door` ON `measures` (`door_id`) WHERE door_id is not null;--> statement-breakpoint
-CREATE INDEX `measures_by_component` ON `measures` (`component_id`) WHERE component_id is not null;--> statement-breakpoint
+CREATE INDEX `measures_by_search_text` ON `measures` (`property_id`,`deleted_at`,created_at desc,`search_text`);--> statement-breakpoint
+CREATE INDEX `measures_by_door_id` ON `measures` (`door_id`,`property_id`,`deleted_at`,`recorded_at`) WHERE door_id is not null;--> statement-breakpoint
+CREATE INDEX `measures_by_component_id` ON `measures` (`component_id`,`property_id`,`deleted_at`,`recorded_at`) WHERE component_id is not null;--> statement-breakpoint
+CREATE INDEX `measures_by_certificate_id` ON `measures` (`certificate_id`,`property_id`,`deleted_at`,`recorded_at`) WHERE certificate_id is not null;--> statement-breakpoint
 CREATE TABLE `memberships` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope_id` text NOT NULL,
@@ -267,26 +338,6 @@ CREATE TABLE `memberships` (
 );
 --> statement-breakpoint
 CREATE INDEX `memberships_by_property` ON `memberships` (`property_id`);--> statement-breakpoint
-CREATE TABLE `messages` (
-	`id` text PRIMARY KEY NOT NULL,
-	`scope_id` text NOT NULL,
-	`version` integer NOT NULL,
-	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`deleted_at` text,
-	`is_pending` integer DEFAULT false NOT NULL,
-	`is_stale` integer DEFAULT false NOT NULL,
-	`ticket_id` text NOT NULL,
-	`client_id` text NOT NULL,
-	`author_id` text NOT NULL,
-	`author_name` text,
-	`body` text NOT NULL,
-	`photo_id` text,
-	`message_seq` integer,
-	`sent_at` text NOT NULL
-);
---> statement-breakpoint
-CREATE INDEX `messages_by_ticket` ON `messages` (`ticket_id`,`message_seq`);--> statement-breakpoint
 CREATE TABLE `photos` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope_id` text NOT NULL,
@@ -321,30 +372,6 @@ CREATE TABLE `properties` (
 	`created_by` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `reminders` (
-	`id` text PRIMARY KEY NOT NULL,
-	`scope_id` text NOT NULL,
-	`version` integer NOT NULL,
-	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`deleted_at` text,
-	`is_pending` integer DEFAULT false NOT NULL,
-	`is_stale` integer DEFAULT false NOT NULL,
-	`property_id` text NOT NULL,
-	`title` text NOT NULL,
-	`target_type` text NOT NULL,
-	`target_id` text,
-	`interval_unit` text NOT NULL,
-	`interval_count` integer NOT NULL,
-	`next_due` text NOT NULL,
-	`anchor_day` integer NOT NULL,
-	`assignee_id` text,
-	`active` integer NOT NULL,
-	`checklist` text NOT NULL
-);
---> statement-breakpoint
-CREATE INDEX `reminders_by_property` ON `reminders` (`property_id`,`next_due`);--> statement-breakpoint
-CREATE INDEX `reminders_by_target` ON `reminders` (`target_id`);--> statement-breakpoint
 CREATE TABLE `revisions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope_id` text NOT NULL,
@@ -365,31 +392,6 @@ CREATE TABLE `revisions` (
 );
 --> statement-breakpoint
 CREATE INDEX `revisions_by_record` ON `revisions` (`record_id`,`record_version`);--> statement-breakpoint
-CREATE TABLE `tickets` (
-	`id` text PRIMARY KEY NOT NULL,
-	`scope_id` text NOT NULL,
-	`version` integer NOT NULL,
-	`created_at` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`deleted_at` text,
-	`is_pending` integer DEFAULT false NOT NULL,
-	`is_stale` integer DEFAULT false NOT NULL,
-	`search_text` text NOT NULL,
-	`property_id` text,
-	`kind` text NOT NULL,
-	`title` text NOT NULL,
-	`description` text NOT NULL,
-	`priority` text NOT NULL,
-	`state` text NOT NULL,
-	`assignee_id` text,
-	`linked_type` text,
-	`linked_id` text,
-	`inspection_id` text,
-	`created_by` text NOT NULL
-);
---> statement-breakpoint
-CREATE INDEX `tickets_by_property` ON `tickets` (`property_id`,`state`);--> statement-breakpoint
-CREATE INDEX `tickets_by_linked` ON `tickets` (`linked_id`);--> statement-breakpoint
 CREATE TABLE `conflict_notices` (
 	`revision_id` text PRIMARY KEY NOT NULL,
 	`is_dismissed` integer NOT NULL

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { QueryExecutor } from '../local-database';
 import { doors, reminders, type RowByEntity, zones } from '../schema/records';
@@ -6,7 +6,7 @@ import { doors, reminders, type RowByEntity, zones } from '../schema/records';
 export type DoorGroupSources = {
   doors: Pick<RowByEntity['door'], 'id' | 'fireRating' | 'zoneId' | 'compartmentAId' | 'compartmentBId'>[];
   zones: RowByEntity['zone'][];
-  reminders: Pick<RowByEntity['reminder'], 'title' | 'targetId'>[];
+  reminders: { title: string; targetIds: string[] }[];
 };
 
 export const DOOR_GROUP_TABLES = [doors, zones, reminders];
@@ -28,8 +28,12 @@ export async function loadDoorGroupSources(
       .where(and(eq(zones.propertyId, propertyId), isNull(zones.deletedAt)))
       .orderBy(zones.kind, zones.sortKey),
     reminders: await executor
-      .select({ title: reminders.title, targetId: reminders.targetId })
+      .select({
+        title: reminders.title,
+        targetIds: sql`json_group_array(${reminders.targetId})`.mapWith(JSON.parse),
+      })
       .from(reminders)
-      .where(and(eq(reminders.propertyId, propertyId), isNull(reminders.deletedAt))),
+      .where(and(eq(reminders.propertyId, propertyId), isNull(reminders.deletedAt)))
+      .groupBy(reminders.title),
   };
 }

@@ -1,9 +1,8 @@
-import { and, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
 
-import { splitSearchTerms } from '@/src/domain/search-terms';
-
-import type { QueryExecutor } from '../local-database';
 import { buildCheckFailedCondition } from './inspections';
+import { buildSearchCondition } from '../derived-columns';
+import type { QueryExecutor } from '../local-database';
 import { doors, inspections, keyGroupAccesses, type RowByEntity, zones } from '../schema/records';
 
 export type DoorListItem = Pick<
@@ -37,7 +36,7 @@ function buildAccessCondition(executor: QueryExecutor, keyGroupId: string): SQL 
 function buildFilterCondition(
   executor: QueryExecutor,
   propertyId: string,
-  { zoneId, floor, searchText = '', keyGroupId, accessKeyGroupId }: DoorFilter,
+  { zoneId, floor, searchText, keyGroupId, accessKeyGroupId }: DoorFilter,
 ): SQL | undefined {
   return and(
     eq(doors.propertyId, propertyId),
@@ -48,7 +47,7 @@ function buildFilterCondition(
     floor ? eq(doors.floor, floor) : undefined,
     keyGroupId ? eq(doors.keyGroupId, keyGroupId) : undefined,
     accessKeyGroupId ? buildAccessCondition(executor, accessKeyGroupId) : undefined,
-    ...splitSearchTerms(searchText).map((term) => sql`instr(${doors.searchText}, ${term}) > 0`),
+    buildSearchCondition(doors.searchText, searchText),
   );
 }
 

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { isInList } from '../bulk-statements';
 import type { QueryExecutor } from '../local-database';
@@ -40,7 +40,7 @@ const ORDER_BY_ENTITY: Record<GroupEntity, SQL> = {
   door: asc(doors.sortKey),
   component: asc(components.sortKey),
   document: asc(documents.sortKey),
-  measure: desc(measures.recordedAt),
+  measure: desc(measures.createdAt),
   ticket: desc(tickets.createdAt),
 };
 
@@ -73,12 +73,23 @@ export async function readRecordGroup(
 ): Promise<RecordGroup> {
   const table = tablesByEntity[entity];
   const isMatch = and(eq(table.propertyId, propertyId), isNull(table.deletedAt), condition);
-  const matches = await executor
-    .select({ id: table.id, rank: rank.as('match_rank') })
+  const pageSize = entity === selectedEntity ? limit : PREVIEW_RECORD_COUNT;
+  // Selecting only the rowid lets SQLite rank the matches within a covering index.
+  const page = executor
+    .select({ rowId: sql`rowid`.as('match_rowid'), rank: rank.as('match_rank') })
     .from(table)
     .where(isMatch)
     .orderBy((columns) => [columns.rank, ORDER_BY_ENTITY[entity]])
-    .limit(entity === selectedEntity ? limit : PREVIEW_RECORD_COUNT);
+    .limit(pageSize)
+    .as('page');
+  const matches = await executor
+    .select({ id: table.id, rank: page.rank })
+    .from(page)
+    .innerJoin(table, sql`${table}.rowid = ${page.rowId}`)
+    .orderBy(asc(page.rank), ORDER_BY_ENTITY[entity]);
+  if (matches.length === 0) {
+    return { entity, records: [], totalCount: 0 };
+  }
   const rows = await listRecordsByIds(
     executor,
     entity,
@@ -89,5 +100,9 @@ export async function readRecordGroup(
     const row = rowsById.get(match.id);
     return row ? { ...row, rank: match.rank } : [];
   });
-  return { entity, records, totalCount: await executor.$count(table, isMatch) };
+  return {
+    entity,
+    records,
+    totalCount: matches.length < pageSize ? matches.length : await executor.$count(table, isMatch),
+  };
 }

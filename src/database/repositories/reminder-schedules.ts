@@ -1,9 +1,9 @@
-import { and, eq, gte, inArray, notExists, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, notExists, or, sql, type SQL } from 'drizzle-orm';
 
 import { calculateNextDueAfterInspection } from '@/server/src/rules/recurrence';
 
-import type { QueryExecutor } from '../local-database';
 import { isPendingEntry } from './outbox';
+import type { QueryExecutor } from '../local-database';
 import { outboxEntries } from '../schema/outbox';
 import { inspections, reminders } from '../schema/records';
 
@@ -41,6 +41,10 @@ export async function deriveNextDueColumn(
       ),
     )
     .orderBy(inspections.dueOn);
+
+  if (rows.length === 0) {
+    return sql<string>`${nextDue}`;
+  }
 
   const nextDueById: Record<string, string> = {};
   for (const row of rows) {

@@ -1,9 +1,9 @@
-import { and, count, desc, eq, getTableColumns, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { getReminderStatus, type ReminderCounts } from '@/src/domain/reminder-status';
 
-import type { QueryExecutor } from '../local-database';
 import { deriveNextDueColumn } from './reminder-schedules';
+import type { QueryExecutor } from '../local-database';
 import { components, doors, inspections, reminders, type RowByEntity } from '../schema/records';
 
 /** `nextDue` includes the effect of unsynced inspections. `targetLabel` is null without a target, or a deleted one. */
@@ -14,6 +14,10 @@ export type ReminderFilter = { propertyIds: string[]; id?: string; assigneeId?: 
 
 /** The tables that the queries in this file read. */
 export const REMINDER_TABLES = [reminders, inspections, doors, components];
+
+const IS_TARGET_DOOR = and(eq(doors.id, reminders.targetId), isNull(doors.deletedAt));
+const IS_TARGET_COMPONENT = and(eq(components.id, reminders.targetId), isNull(components.deletedAt));
+const TARGET_LABEL = sql<string | null>`coalesce(${doors.label}, ${components.name})`;
 
 function buildFilterCondition({ propertyIds, id, assigneeId, targetId }: ReminderFilter): SQL | undefined {
   return and(
@@ -36,11 +40,11 @@ export async function listReminders(
     .select({
       ...getTableColumns(reminders),
       nextDue,
-      targetLabel: sql<string | null>`coalesce(${doors.label}, ${components.name})`,
+      targetLabel: TARGET_LABEL,
     })
     .from(reminders)
-    .leftJoin(doors, and(eq(doors.id, reminders.targetId), isNull(doors.deletedAt)))
-    .leftJoin(components, and(eq(components.id, reminders.targetId), isNull(components.deletedAt)))
+    .leftJoin(doors, IS_TARGET_DOOR)
+    .leftJoin(components, IS_TARGET_COMPONENT)
     .where(buildFilterCondition(filter))
     .orderBy(
       desc(reminders.active),
@@ -79,4 +83,33 @@ export async function countReminders(
     counts[getReminderStatus(group, today)] += group.reminderCount;
   }
   return counts;
+}
+
+/** The active reminders of one due date. `title` and `targetLabel` are those of any one of them. */
+export type DueDateGroup = Pick<
+  ReminderDetails,
+  'propertyId' | 'active' | 'nextDue' | 'title' | 'targetLabel'
+> & { reminderCount: number };
+
+export async function listDueDateGroups(
+  executor: QueryExecutor,
+  propertyId: string,
+  condition: SQL | undefined,
+): Promise<DueDateGroup[]> {
+  const nextDue = await deriveNextDueColumn(executor, [propertyId]);
+  return executor
+    .select({
+      propertyId: reminders.propertyId,
+      active: reminders.active,
+      nextDue,
+      title: reminders.title,
+      targetLabel: TARGET_LABEL,
+      reminderCount: count(),
+    })
+    .from(reminders)
+    .leftJoin(doors, IS_TARGET_DOOR)
+    .leftJoin(components, IS_TARGET_COMPONENT)
+    .where(and(buildFilterCondition({ propertyIds: [propertyId] }), eq(reminders.active, true), condition))
+    .groupBy(nextDue)
+    .orderBy(nextDue);
 }

@@ -1,11 +1,13 @@
-import { and, type SQL, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { splitSearchTerms } from '@/src/domain/search-terms';
+import { matchesSearch, splitSearchTerms } from '@/src/domain/search-terms';
 
-import type { QueryExecutor } from '../local-database';
+import { listDerivedTickets } from './derived-tickets';
 import { type GroupEntity, type GroupPaging, readRecordGroup, type RecordGroup } from './record-groups';
-import { listTickets, TICKET_COUNT_TABLES } from './tickets';
+import { TICKET_COUNT_TABLES } from './tickets';
+import { buildSearchCondition } from '../derived-columns';
+import type { QueryExecutor } from '../local-database';
 import { tablesByEntity } from '../schema/records';
 
 /** In the order of equally good matches. */
@@ -40,10 +42,9 @@ async function addDerivedTickets(
   propertyId: string,
   searchText: string,
   group: RecordGroup,
-  limit: number,
 ): Promise<RecordGroup> {
-  const derivedRecords = (await listTickets(executor, propertyId, { searchText }, limit))
-    .filter((ticket) => ticket.isDerived)
+  const derivedRecords = (await listDerivedTickets(executor))
+    .filter((ticket) => ticket.propertyId === propertyId && matchesSearch(ticket.searchText, searchText))
     .map((ticket) => ({ ...ticket, entity: 'ticket', rank: 0 }) as const);
   return {
     ...group,
@@ -67,19 +68,14 @@ export async function searchRecords(
   const groups: RecordGroup[] = [];
   for (const entity of SEARCH_ENTITIES) {
     const { searchText } = tablesByEntity[entity];
-    // Unlike LIKE, instr has no wildcard characters.
-    const condition = and(...terms.map((term) => sql`instr(${searchText}, ${term}) > 0`));
+    const condition = buildSearchCondition(searchText, phrase);
     const group = await readRecordGroup(
       executor,
       propertyId,
       { entity, condition, rank: buildRank(searchText, phrase) },
       paging,
     );
-    groups.push(
-      entity === 'ticket'
-        ? await addDerivedTickets(executor, propertyId, phrase, group, paging.limit)
-        : group,
-    );
+    groups.push(entity === 'ticket' ? await addDerivedTickets(executor, propertyId, phrase, group) : group);
   }
   return groups
     .filter((group) => group.totalCount > 0)

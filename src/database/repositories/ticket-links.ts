@@ -1,9 +1,10 @@
 import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 
-import type { TicketLinkValues, TicketLinkType } from '@/src/domain/tickets';
+import type { TicketLinkType, TicketLinkValues } from '@/src/domain/tickets';
 
-import type { QueryExecutor } from '../local-database';
 import type { LinkOption } from './link-options';
+import { buildSearchCondition } from '../derived-columns';
+import type { QueryExecutor } from '../local-database';
 import { components, documents, doors, measures } from '../schema/records';
 
 export type TicketLink = LinkOption & { entity: TicketLinkType };
@@ -36,13 +37,21 @@ export function listTicketLinkOptions(
   executor: QueryExecutor,
   propertyId: string,
   linkedType: TicketLinkType,
+  { searchText, limit }: { searchText: string; limit: number },
 ): Promise<LinkOption[]> {
   const { table, label, detail, order } = LINK_SOURCES[linkedType];
   return executor
     .select({ id: table.id, label, detail })
     .from(table)
-    .where(and(eq(table.propertyId, propertyId), isNull(table.deletedAt)))
-    .orderBy(order);
+    .where(
+      and(
+        eq(table.propertyId, propertyId),
+        isNull(table.deletedAt),
+        buildSearchCondition(table.searchText, searchText),
+      ),
+    )
+    .orderBy(order)
+    .limit(limit);
 }
 
 /** Returns the records that `tickets` link to. A link to a deleted record reads as empty. */

@@ -2,7 +2,6 @@ import { and, count, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-or
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { UNRESOLVED_STATES } from '@/server/src/rules/tickets';
-import { matchesSearch, splitSearchTerms } from '@/src/domain/search-terms';
 import type { TicketState } from '@/src/domain/tickets';
 
 import { listDerivedTickets } from './derived-tickets';
@@ -28,7 +27,6 @@ export type TicketFilter = {
   state?: TicketState;
   assigneeId?: string;
   linkedId?: string;
-  searchText?: string;
 };
 
 /** The tables whose changes affect `countOpenTickets`. */
@@ -48,17 +46,11 @@ function buildFilterCondition(propertyId: string | null, filter: TicketFilter): 
     propertyId === null ? isNull(tickets.propertyId) : eq(tickets.propertyId, propertyId),
     isNull(tickets.deletedAt),
     ...EXACT_FILTER_FIELDS.map((field) => (filter[field] ? eq(tickets[field], filter[field]) : undefined)),
-    ...splitSearchTerms(filter.searchText ?? '').map(
-      (term) => sql`instr(${tickets.searchText}, ${term}) > 0`,
-    ),
   );
 }
 
 function matchesFilter(ticket: RowByEntity['ticket'], filter: TicketFilter): boolean {
-  return (
-    EXACT_FILTER_FIELDS.every((field) => !filter[field] || ticket[field] === filter[field]) &&
-    matchesSearch(ticket.searchText, filter.searchText ?? '')
-  );
+  return EXACT_FILTER_FIELDS.every((field) => !filter[field] || ticket[field] === filter[field]);
 }
 
 async function listStoredTickets(

@@ -1,8 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import type { QueryExecutor } from '../local-database';
 import { countDoors } from './doors';
 import { buildCheckFailedCondition } from './inspections';
+import type { QueryExecutor } from '../local-database';
 import { doors, type RowByEntity, zones } from '../schema/records';
 
 export type ZoneRow = RowByEntity['zone'];
@@ -18,7 +18,7 @@ export function listZones(executor: QueryExecutor, propertyId: string): Promise<
     .orderBy(zones.sortKey);
 }
 
-/** A door is listed under its access zone and under both of its compartments. */
+/** A door counts toward its access zone and toward both of its compartments. */
 export async function listZonesWithDoors(
   executor: QueryExecutor,
   propertyId: string,
@@ -27,21 +27,23 @@ export async function listZonesWithDoors(
   const zonesById = new Map<string | null, ZoneWithDoors>(
     zoneRows.map((zone) => [zone.id, { ...zone, doors: [] }]),
   );
+  const { id, label, zoneId, compartmentAId, compartmentBId } = doors;
   const doorRows = await executor
     .select({
-      id: doors.id,
-      label: doors.label,
-      isCheckFailed: buildCheckFailedCondition(doors.id),
-      zoneId: doors.zoneId,
-      compartmentAId: doors.compartmentAId,
-      compartmentBId: doors.compartmentBId,
+      id,
+      label,
+      isCheckFailed: buildCheckFailedCondition(id),
+      zoneId,
+      compartmentAId,
+      compartmentBId,
     })
     .from(doors)
     .where(and(eq(doors.propertyId, propertyId), isNull(doors.deletedAt)))
     .orderBy(doors.sortKey);
+
   for (const door of doorRows) {
-    for (const zoneId of [door.zoneId, door.compartmentAId, door.compartmentBId]) {
-      zonesById.get(zoneId)?.doors.push(door);
+    for (const linkedZoneId of [door.zoneId, door.compartmentAId, door.compartmentBId]) {
+      zonesById.get(linkedZoneId)?.doors.push(door);
     }
   }
   return [...zonesById.values()];

@@ -1,12 +1,15 @@
 import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import * as enums from '@/server/src/rules/enums';
 
 import { components, doors, keyGroupAccesses, keyGroups, zones } from './building-records';
 import { propertyRecordColumns, recordColumns, searchColumns, sortColumns } from './columns';
+import { inspections, messages, reminders, tickets } from './maintenance-records';
 
 export { components, doors, keyGroupAccesses, keyGroups, zones };
+export { inspections, messages, reminders, tickets };
 
 export const properties = sqliteTable('properties', {
   ...recordColumns,
@@ -60,12 +63,18 @@ export const measures = sqliteTable(
       table.trade,
       table.status,
     ),
-    index('measures_by_door')
-      .on(table.doorId)
-      .where(sql`door_id is not null`),
-    index('measures_by_component')
-      .on(table.componentId)
-      .where(sql`component_id is not null`),
+    // Search scans this index instead of the table.
+    index('measures_by_search_text').on(
+      table.propertyId,
+      table.deletedAt,
+      sql`created_at desc`,
+      table.searchText,
+    ),
+    ...[table.doorId, table.componentId, table.certificateId].map((column) =>
+      index(`measures_by_${toSnakeCase(column.name)}`)
+        .on(column, table.propertyId, table.deletedAt, table.recordedAt)
+        .where(sql.raw(`${toSnakeCase(column.name)} is not null`)),
+    ),
   ],
 );
 
@@ -102,89 +111,6 @@ export const documents = sqliteTable(
     uploadedBy: text().notNull(),
   },
   (table) => [index('documents_by_property').on(table.propertyId, table.type, table.sortKey)],
-);
-
-export const reminders = sqliteTable(
-  'reminders',
-  {
-    ...propertyRecordColumns,
-    title: text().notNull(),
-    targetType: text({ enum: enums.TARGET_TYPES }).notNull(),
-    targetId: text(),
-    intervalUnit: text({ enum: enums.INTERVAL_UNITS }).notNull(),
-    intervalCount: integer().notNull(),
-    nextDue: text().notNull(),
-    anchorDay: integer().notNull(),
-    assigneeId: text(),
-    active: integer({ mode: 'boolean' }).notNull(),
-    checklist: text({ mode: 'json' }).$type<string[]>().notNull(),
-  },
-  (table) => [
-    index('reminders_by_property').on(table.propertyId, table.nextDue),
-    index('reminders_by_target').on(table.targetId),
-  ],
-);
-
-export const inspections = sqliteTable(
-  'inspections',
-  {
-    ...propertyRecordColumns,
-    reminderId: text(),
-    title: text().notNull(),
-    targetType: text({ enum: enums.TARGET_TYPES }).notNull(),
-    targetId: text(),
-    dueOn: text(),
-    doneBy: text().notNull(),
-    doneAt: text().notNull(),
-    result: text({ enum: enums.INSPECTION_RESULTS }).notNull(),
-    note: text().notNull(),
-    checklist: text({ mode: 'json' }).$type<{ label: string; passed: boolean }[]>().notNull(),
-    ticketId: text().notNull(),
-  },
-  (table) => [
-    index('inspections_by_reminder').on(table.reminderId, table.dueOn),
-    index('inspections_by_target').on(table.targetId, table.doneAt),
-  ],
-);
-
-export const tickets = sqliteTable(
-  'tickets',
-  {
-    ...recordColumns,
-    ...searchColumns,
-    propertyId: text(),
-    kind: text({ enum: enums.TICKET_KINDS }).notNull(),
-    title: text().notNull(),
-    description: text().notNull(),
-    priority: text({ enum: enums.TICKET_PRIORITIES }).notNull(),
-    state: text({ enum: enums.TICKET_STATES }).notNull(),
-    assigneeId: text(),
-    linkedType: text({ enum: enums.TICKET_LINK_TYPES }),
-    linkedId: text(),
-    inspectionId: text(),
-    createdBy: text().notNull(),
-  },
-  (table) => [
-    index('tickets_by_property').on(table.propertyId, table.state),
-    index('tickets_by_linked').on(table.linkedId),
-  ],
-);
-
-export const messages = sqliteTable(
-  'messages',
-  {
-    ...recordColumns,
-    ticketId: text().notNull(),
-    clientId: text().notNull(),
-    authorId: text().notNull(),
-    authorName: text(),
-    body: text().notNull(),
-    photoId: text(),
-    /** Null until the record has synced. */
-    messageSeq: integer(),
-    sentAt: text().notNull(),
-  },
-  (table) => [index('messages_by_ticket').on(table.ticketId, table.messageSeq)],
 );
 
 export const revisions = sqliteTable(

@@ -12,7 +12,7 @@ import { ApiError } from '../../errors.ts';
 import type { User } from '../auth/authenticate.ts';
 
 /** The width of a page's `changeSeq` range, and so its maximum record count. */
-export const PULL_PAGE_SIZE = 2000;
+export const PULL_PAGE_SIZE = 5000;
 
 const CURSOR_PATTERN = /^(\d{1,15})\.(\d{1,15})$/;
 
