@@ -1,3 +1,6 @@
+// Compiles each schema on its first use. It must precede the modules that define schemas.
+import 'zod/compile';
+
 import { EventEmitter } from 'node:events';
 
 import compress from '@fastify/compress';

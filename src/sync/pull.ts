@@ -14,7 +14,7 @@ import { setProgress } from '@/src/stores/sync-status-store';
 
 import { removeStaleRecords } from './record-removal';
 import type { SyncContext } from './sync-context';
-import { storePulledRecords } from './visible-rows';
+import { storeServerRecords } from './visible-rows';
 
 const conflictSchema = zRevision.pick({ conflictFields: true, overwrittenAuthorIds: true });
 
@@ -58,7 +58,7 @@ async function storePage(
       const table = tablesByEntity[entity];
       await transaction.update(table).set({ isStale: true }).where(eq(table.scopeId, scopeId));
     }
-    await storePulledRecords(transaction, entity, page.changes[entity] ?? [], userId);
+    await storeServerRecords(transaction, entity, page.changes[entity] ?? [], userId);
   }
   // The conflicts in a scope's first pull predate this device's use of it, so they start dismissed.
   for (const { id } of page.changes.revision?.filter((revision) => isConflictOfUser(revision, userId)) ??

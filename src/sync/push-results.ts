@@ -3,12 +3,16 @@ import type { EntryResult } from '@/src/api/sync-routes';
 import type { QueryExecutor } from '@/src/database/local-database';
 import { acknowledgeEntries } from '@/src/database/repositories/outbox';
 import { saveScope } from '@/src/database/repositories/scopes';
-import { findServerCopies, saveServerCopies } from '@/src/database/repositories/server-copies';
+import {
+  deleteServerCopies,
+  findServerCopies,
+  saveServerCopies,
+} from '@/src/database/repositories/server-copies';
 import type { StoredOutboxEntry } from '@/src/database/schema/outbox';
 
 import { applyEntry } from './merge';
 import { rejectEntry } from './rejections';
-import { rebuildRecords } from './visible-rows';
+import { rebuildRecords, storeServerRecords } from './visible-rows';
 
 export type EntryOutcome = EntryResult & { entry: StoredOutboxEntry };
 
@@ -46,8 +50,13 @@ export async function storePushOutcomes(
   // Rows change last, because a rejection takes its snapshot from them.
   for (const [entity, entityOutcomes] of groupByKey(outcomes, ({ entry }) => entry.entity)) {
     const records = entityOutcomes.flatMap(({ record }) => record ?? []);
-    const recordIds = entityOutcomes.map(({ entry }) => entry.recordId);
-    await saveServerCopies(transaction, entity, records);
-    await rebuildRecords(transaction, entity, recordIds, userId);
+    const unreturnedIds = entityOutcomes.filter(({ record }) => !record).map(({ entry }) => entry.recordId);
+    await deleteServerCopies(
+      transaction,
+      entity,
+      records.map(({ id }) => id),
+    );
+    await storeServerRecords(transaction, entity, records, userId);
+    await rebuildRecords(transaction, entity, unreturnedIds, userId);
   }
 }

@@ -71,7 +71,7 @@ export async function rebuildRecords(
   await deleteServerCopies(transaction, entity, syncedIds);
 }
 
-export async function storePulledRecords(
+export async function storeServerRecords(
   transaction: QueryExecutor,
   entity: Entity,
   records: SyncRecord[],
