@@ -10,7 +10,7 @@ import {
   tenants,
 } from '../support/building-records';
 import { buildRecord } from '../support/record-factories';
-import { fillField, pressButton, renderPropertyScreen } from '../support/render-app';
+import { fillField, pressButton, pressButtons, renderPropertyScreen } from '../support/render-app';
 
 const damper = buildRecord('component', { name: 'FD-1', kind: 'Damper' });
 const records = {
@@ -74,9 +74,7 @@ describe('zones', () => {
     await renderOffline('zones');
     await pressButton(stores.name);
 
-    for (const name of ['More', 'Delete zone', 'Delete']) {
-      await pressButton(name);
-    }
+    await pressButtons('More', 'Delete zone', 'Delete');
 
     await screen.findByText('Offices');
     await waitFor(() => expect(screen.queryByText(stores.name)).not.toBeOnTheScreen());
@@ -151,9 +149,7 @@ describe('selected doors', () => {
     await renderOffline('zones?segment=doors');
     fireEvent(await screen.findByText('T10'), 'longPress');
 
-    for (const name of ['Change', ...choices, 'Apply']) {
-      await pressButton(name);
-    }
+    await pressButtons('Change', ...choices, 'Apply');
 
     await screen.findByText('1 door changed.');
     await pressButton('T10');

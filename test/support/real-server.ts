@@ -41,7 +41,7 @@ export function setUpRealServer() {
   const { startDevice, restartDevice } = setUpDevices();
   let backend;
   beforeAll(async () => {
-    backend = await startTemporaryBackend({ RATE_LIMIT_EXEMPT_ADDRESSES: '127.0.0.1' });
+    backend = await startTemporaryBackend();
   });
   afterAll(() => backend.close());
 
@@ -85,5 +85,13 @@ export function setUpRealServer() {
     return result.rows;
   }
 
-  return { createServices, signInDevice, createDevice, createSharedProperty, restartDevice, queryServer };
+  return {
+    getBackend: () => backend,
+    createServices,
+    signInDevice,
+    createDevice,
+    createSharedProperty,
+    restartDevice,
+    queryServer,
+  };
 }

@@ -46,3 +46,9 @@ export async function pressButton(name) {
 export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function pressButtons(...names) {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}

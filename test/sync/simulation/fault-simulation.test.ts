@@ -37,7 +37,7 @@ async function replaceDevice(previousDevice, deviceIndex) {
 async function createHistory(devices) {
   const [owner, ...members] = devices;
   const propertyId = await createRow(owner, randomUUID(), 'property');
-  for (const entity of ['measure', 'zone', 'reminder', 'ticket']) {
+  for (const entity of ['measure', 'zone', 'keyGroup', 'reminder', 'ticket']) {
     await createRow(owner, propertyId, entity);
   }
   for (const member of members) {

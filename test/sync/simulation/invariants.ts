@@ -29,9 +29,10 @@ export async function expectWriteToBeKept({ marker, entryIds }, device, serverRe
     return;
   }
   // A failure ticket repeats the title of its inspection.
-  const currentValues = ENTITIES.filter((entity) => entity !== 'ticket').flatMap(
-    (entity) => serverRecords[entity],
-  );
+  const currentValues = Object.values({
+    ...serverRecords,
+    ticket: serverRecords.ticket.map(({ description }) => ({ description })),
+  }).flat();
   const replacedValues = serverRecords.revision.map((revision) => revision.previousValues);
   const rejectedValues = rejectedEntries.map((entry) => entry.payload);
   const values = [...currentValues, ...replacedValues, ...rejectedValues].flatMap(Object.values);

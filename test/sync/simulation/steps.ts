@@ -86,6 +86,16 @@ const ACTIONS = {
     createRecord(step, 'door', { label: step.marker, zoneId: id }),
   ),
   editDoor: defineEditAction('door', 'label'),
+  createComponent: (step) => createRecord(step, 'component', { name: step.marker }),
+  createDocument: (step) => createRecord(step, 'document', { title: step.marker }),
+  editTicket: defineEditAction('ticket', 'description'),
+  editKeyGroup: defineEditAction('keyGroup', 'name'),
+  setAccess: defineRowAction('door', async (step, { id: doorId }) => {
+    const [{ id: keyGroupId }] = await listRows(step.device, 'keyGroup');
+    await runLoggedWrite(step, null, (writer) =>
+      writer.setKeyGroupAccesses([{ doorId, keyGroupId, granted: step.variant % 3 > 0 }]),
+    );
+  }),
   recordInspection: defineRowAction('reminder', (step, { id, nextDue }) =>
     createRecord(step, 'inspection', {
       title: step.marker,

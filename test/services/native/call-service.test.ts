@@ -1,0 +1,39 @@
+import { mediaDevices, MediaStreamTrack } from 'react-native-webrtc';
+
+import { nativeCallService } from '@/src/services/native/call-service';
+
+jest.mock('react-native-incall-manager', () => ({}));
+jest.mock('react-native-webrtc', () => ({
+  mediaDevices: { getUserMedia: jest.fn() },
+  MediaStreamTrack: class {
+    stop = jest.fn();
+    release = jest.fn();
+  },
+  RTCIceCandidate: class {},
+  RTCPeerConnection: class {},
+}));
+
+it('releases a new stream but keeps its track', async () => {
+  const track = new MediaStreamTrack();
+  const stream = { getTracks: () => [track], release: jest.fn() };
+  mediaDevices.getUserMedia.mockResolvedValue(stream);
+
+  expect(await nativeCallService.openTrack({ audio: true })).toBe(track);
+  expect(stream.release).toHaveBeenCalledWith(false);
+});
+
+it('releases a closed track, which frees the camera', () => {
+  const track = new MediaStreamTrack();
+
+  nativeCallService.closeTrack(track);
+
+  expect(track.release).toHaveBeenCalled();
+});
+
+it('does not report the null candidate that ends gathering', () => {
+  const onIceCandidate = jest.fn();
+
+  nativeCallService.createPeerConnection([], { onIceCandidate }).onicecandidate({ candidate: null });
+
+  expect(onIceCandidate).not.toHaveBeenCalled();
+});
