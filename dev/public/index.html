@@ -62,6 +62,12 @@
           display: none;
         }
       }
+
+      /* A covered screen keeps its layout, as on a phone. Without a size, FlashList would mount every row. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

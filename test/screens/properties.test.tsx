@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildOtherMember } from '../support/member-factories';
 import { buildRecord, TEST_PROPERTY_ID } from '../support/record-factories';
@@ -31,7 +31,7 @@ describe('property list', () => {
   it('shows the creator of an offline property as its owner', async () => {
     const { services } = renderApp(await createSignedInSyncServices());
     await pressButton('New property');
-    services.network.setOnline(false);
+    await act(async () => services.network.setOnline(false));
 
     await fillField('Name', 'Block B');
     await pressButton('Save');

@@ -1,7 +1,7 @@
-import { and, type Column, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
+import { addPhotos, type PhotoRow } from './photos';
 import type { QueryExecutor } from '../local-database';
-import { listPhotos, type PhotoRow } from './photos';
 import { localFiles } from '../schema/local-files';
 import { inspections, photos, type RowByEntity } from '../schema/records';
 
@@ -34,11 +34,7 @@ export async function listInspections(
     )
     .orderBy(desc(inspections.doneAt))
     .limit(limit);
-  const photoRows = await listPhotos(
-    executor,
-    rows.map((row) => row.id),
-  );
-  return rows.map((row) => ({ ...row, photos: photoRows.filter((photo) => photo.parentId === row.id) }));
+  return addPhotos(executor, rows);
 }
 
 export async function findInspection(

@@ -1,7 +1,7 @@
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 
+import { addPhotos, type PhotoRow } from './photos';
 import type { QueryExecutor } from '../local-database';
-import { listPhotos, type PhotoRow } from './photos';
 import { localFiles } from '../schema/local-files';
 import { doors, measures, photos, type RowByEntity } from '../schema/records';
 
@@ -55,15 +55,10 @@ export async function listMeasures(
     .where(buildFilterCondition(propertyId, filter))
     .orderBy(desc(measures.recordedAt))
     .limit(limit);
-  const photoRows = await listPhotos(
+  return addPhotos(
     executor,
-    rows.map((row) => row.measure.id),
+    rows.map(({ measure, doorLabel }) => ({ ...measure, doorLabel })),
   );
-  return rows.map(({ measure, doorLabel }) => ({
-    ...measure,
-    doorLabel,
-    photos: photoRows.filter((photo) => photo.parentId === measure.id),
-  }));
 }
 
 export async function findMeasure(

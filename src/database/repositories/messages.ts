@@ -1,14 +1,14 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import type { QueryExecutor } from '../local-database';
 import {
   deleteDeviceValue,
   type DeviceValueDefinition,
   findDeviceValue,
   setDeviceValue,
 } from './device-values';
-import { listPhotos, type PhotoRow } from './photos';
+import { addPhotos, type PhotoRow } from './photos';
+import type { QueryExecutor } from '../local-database';
 import { chatReadMarks } from '../schema/chat-read-marks';
 import { localFiles } from '../schema/local-files';
 import { messages, photos, type RowByEntity } from '../schema/records';
@@ -38,14 +38,9 @@ export async function listMessages(
     .where(and(eq(messages.ticketId, ticketId), isNull(messages.deletedAt)))
     .orderBy(NEWEST_MESSAGE_FIRST)
     .limit(limit + 1);
-  const photoRows = await listPhotos(
-    executor,
-    rows.map((row) => row.id),
-  );
+  const pageRows = await addPhotos(executor, rows.slice(0, limit));
   return {
-    messages: rows
-      .slice(0, limit)
-      .map((row) => ({ ...row, photo: photoRows.find((photo) => photo.parentId === row.id) ?? null })),
+    messages: pageRows.map(({ photos: [photo = null], ...row }) => ({ ...row, photo })),
     hasOlderMessages: rows.length > limit,
   };
 }

@@ -1,5 +1,8 @@
-import { and, eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 
+import { groupByKey } from '@/server/src/rules/group-by';
+
+import { isInList } from '../bulk-statements';
 import type { QueryExecutor } from '../local-database';
 import { type LocalFile, localFiles } from '../schema/local-files';
 import { photos, type RowByEntity } from '../schema/records';
@@ -13,6 +16,18 @@ export function listPhotos(executor: QueryExecutor, parentIds: string[]): Promis
     .select({ ...getTableColumns(photos), uploadState: localFiles.uploadState })
     .from(photos)
     .leftJoin(localFiles, and(eq(localFiles.recordId, photos.id), eq(localFiles.variant, 'original')))
-    .where(and(inArray(photos.parentId, parentIds), isNull(photos.deletedAt)))
+    .where(and(isInList(photos.parentId, parentIds), isNull(photos.deletedAt)))
     .orderBy(photos.capturedAt, photos.id);
+}
+
+export async function addPhotos<Parent extends { id: string }>(
+  executor: QueryExecutor,
+  parents: Parent[],
+): Promise<(Parent & { photos: PhotoRow[] })[]> {
+  const photoRows = await listPhotos(
+    executor,
+    parents.map(({ id }) => id),
+  );
+  const photosByParentId = groupByKey(photoRows, (photo) => photo.parentId);
+  return parents.map((parent) => ({ ...parent, photos: photosByParentId.get(parent.id) ?? [] }));
 }
