@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import * as enums from '@/server/src/rules/enums';
+import type * as enums from '@/server/src/rules/enums';
 import { zInspectionPayload, zReminderPayload } from '@/src/api/generated/zod.gen';
 import type { FieldValues } from '@/src/domain/field-values';
 import {

@@ -1,8 +1,8 @@
 import { countDaysBetween } from '@/server/src/rules/calendar-date';
 import type { Schedule } from '@/server/src/rules/recurrence';
 
-import { i18n } from './index';
 import { formatCalendarDate, joinDetails } from './format';
+import { i18n } from './index';
 
 /** Beyond this many days, a date is easier to read than a day count. */
 const MAX_RELATIVE_DAY_COUNT = 30;

@@ -7,7 +7,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { MAX_UPLOAD_BYTES } from '@/server/src/rules/limits';
 import type { DocumentFilePicker } from '@/src/hooks/useDocumentFilePicker';
 import { formatFileSize } from '@/src/i18n/format';
-import { colorTokens, radiusScale, sizeScale, spacingScale } from '@/src/theme/tokens';
+import { radiusScale, sizeScale, spacingScale } from '@/src/theme/tokens';
 
 import { formatFileSummary } from './document-labels';
 import { FileSourceButton } from './FileSourceButton';

@@ -12,10 +12,10 @@ import { useTicket } from '@/src/hooks/useTickets';
 import { formatCalendarDate, formatTimestamp, joinDetails } from '@/src/i18n/format';
 import { formatChecklistResult } from '@/src/i18n/reminder-text';
 
-import { ConflictNotice } from '../history/ConflictNotice';
-import { RecordHistory } from '../history/RecordHistory';
 import { ChecklistRow } from './ChecklistRow';
 import { InspectionResultCard } from './InspectionResultCard';
+import { ConflictNotice } from '../history/ConflictNotice';
+import { RecordHistory } from '../history/RecordHistory';
 import { navigateBack } from '../layout/navigate-back';
 import { PageHeader } from '../layout/PageHeader';
 import { ScreenContainer } from '../layout/ScreenContainer';

@@ -10,10 +10,10 @@ import { useInspectionForm } from '@/src/hooks/useInspectionForm';
 import { useRuntime } from '@/src/hooks/useRuntime';
 import { useTicket } from '@/src/hooks/useTickets';
 
-import { FormScreen } from '../form/FormScreen';
-import { TextField } from '../form/TextField';
 import { ChecklistAnswerFields } from './ChecklistAnswerFields';
 import { ResultField } from './ResultField';
+import { FormScreen } from '../form/FormScreen';
+import { TextField } from '../form/TextField';
 import { navigateBack } from '../layout/navigate-back';
 import { PhotoPicker } from '../photos/PhotoPicker';
 import { NoticeBanner } from '../ui/NoticeBanner';

@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canCreateRecord } from '@/server/src/rules/permissions';
 import type { MeasureFilter } from '@/src/database/repositories/measures';
-import { getCreatePath } from '@/src/domain/routes';
+import { useCreateAction } from '@/src/hooks/useCreateAction';
 import { useMeasures } from '@/src/hooks/useMeasures';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 import { useRowLimit } from '@/src/hooks/useRowLimit';
@@ -30,13 +28,8 @@ export function MeasureListScreen(): ReactElement {
 
   const isFiltered = Object.values(filter).some(Boolean);
   const hasMeasures = isFiltered || query.isPlaceholderData || Boolean(query.data?.totalCount);
-  const createAction = canCreateRecord(actor, 'measure')
-    ? ({
-        label: t('measures.create'),
-        icon: 'camera',
-        onPress: () => router.navigate(getCreatePath(property.id, 'measure')),
-      } as const)
-    : undefined;
+  const createAction = useCreateAction('measure', t('measures.create'), { icon: 'camera' });
+
   const emptyState = hasMeasures ? (
     <NoMatchView onClearFilters={() => setFilter({})} />
   ) : (

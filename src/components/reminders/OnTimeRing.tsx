@@ -1,7 +1,7 @@
-import Svg, { Circle } from 'react-native-svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 
 import { calculateOnTimePercent, type ReminderCounts } from '@/src/domain/reminder-status';
 import { colorTokens, getTint } from '@/src/theme/tokens';

@@ -14,13 +14,13 @@ import { useRuntime } from '@/src/hooks/useRuntime';
 import { useSchemaForm } from '@/src/hooks/useSchemaForm';
 import { useToday } from '@/src/hooks/useToday';
 
-import { FormScreen } from '../form/FormScreen';
-import { TextField } from '../form/TextField';
-import { navigateBack } from '../layout/navigate-back';
 import { ChecklistEditor } from './ChecklistEditor';
 import { ReminderPresets } from './ReminderPresets';
 import { ReminderTargetFields } from './ReminderTargetFields';
 import { ScheduleFields } from './ScheduleFields';
+import { FormScreen } from '../form/FormScreen';
+import { TextField } from '../form/TextField';
+import { navigateBack } from '../layout/navigate-back';
 
 type Props = {
   /** Without it the form creates one reminder, or one for each door of a group. */

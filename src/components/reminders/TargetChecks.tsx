@@ -10,9 +10,9 @@ import { useReminders } from '@/src/hooks/useReminders';
 import { joinDetails } from '@/src/i18n/format';
 import { formatDueState, formatInterval } from '@/src/i18n/reminder-text';
 
+import { TONE_BY_REMINDER_STATUS } from './status-appearance';
 import { PastInspections } from '../inspections/PastInspections';
 import type { DoorOrComponent } from '../records/DoorOrComponentInput';
-import { TONE_BY_REMINDER_STATUS } from './status-appearance';
 import { IconTile } from '../ui/IconTile';
 import { ItemRow } from '../ui/ItemRow';
 import { RowGroup } from '../ui/RowGroup';

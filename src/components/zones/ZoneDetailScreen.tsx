@@ -17,7 +17,7 @@ type Props = { zone: ZoneWithDoorCount };
 export function ZoneDetailScreen({ zone }: Props): ReactElement {
   const { t } = useTranslation();
   const doorField = zone.kind === 'access' ? 'zoneId' : 'compartmentAId';
-  const createAction = useCreateAction('door', t('doors.create'), { [doorField]: zone.id });
+  const createAction = useCreateAction('door', t('doors.create'), { params: { [doorField]: zone.id } });
 
   return (
     <ScreenContainer>

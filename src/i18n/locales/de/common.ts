@@ -7,7 +7,6 @@ export const commonMessages = {
   ok: 'OK',
   done: 'Fertig',
   save: 'Speichern',
-  edit: 'Bearbeiten',
   delete: 'Löschen',
   share: 'Teilen',
   retry: 'Wiederholen',

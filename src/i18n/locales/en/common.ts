@@ -7,7 +7,6 @@ export const commonMessages = {
   ok: 'OK',
   done: 'Done',
   save: 'Save',
-  edit: 'Edit',
   delete: 'Delete',
   share: 'Share',
   retry: 'Retry',

@@ -7,7 +7,6 @@ export const commonMessages = {
   ok: 'OK',
   done: 'Terminé',
   save: 'Enregistrer',
-  edit: 'Modifier',
   delete: 'Supprimer',
   share: 'Partager',
   retry: 'Réessayer',

@@ -7,7 +7,6 @@ export const commonMessages = {
   ok: 'OK',
   done: 'Fine',
   save: 'Salva',
-  edit: 'Modifica',
   delete: 'Elimina',
   share: 'Condividi',
   retry: 'Riprova',

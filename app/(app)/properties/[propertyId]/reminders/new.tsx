@@ -1,8 +1,8 @@
-import { zReminderPayload } from '@/src/api/generated/zod.gen';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { canCreateRecord } from '@/server/src/rules/permissions';
+import { zReminderPayload } from '@/src/api/generated/zod.gen';
 import { PermissionGate } from '@/src/components/form/PermissionGate';
 import { ReminderForm } from '@/src/components/reminders/ReminderForm';
 import { useCurrentProperty } from '@/src/hooks/useProperties';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { RecordLoader } from '@/src/components/layout/RecordLoader';
 import { InspectionDetailScreen } from '@/src/components/inspections/InspectionDetailScreen';
+import { RecordLoader } from '@/src/components/layout/RecordLoader';
 import { useInspection } from '@/src/hooks/useInspections';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 

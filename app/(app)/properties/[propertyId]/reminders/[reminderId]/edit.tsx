@@ -5,8 +5,8 @@ import { canEditRecord } from '@/server/src/rules/permissions';
 import { FormRecordLoader } from '@/src/components/form/FormRecordLoader';
 import { PermissionGate } from '@/src/components/form/PermissionGate';
 import { ReminderForm } from '@/src/components/reminders/ReminderForm';
-import { useReminder } from '@/src/hooks/useReminders';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
+import { useReminder } from '@/src/hooks/useReminders';
 
 export default function EditReminderRoute(): ReactElement {
   const { reminderId } = useLocalSearchParams<{ reminderId: string }>();

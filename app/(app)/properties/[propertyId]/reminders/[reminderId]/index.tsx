@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { RecordLoader } from '@/src/components/layout/RecordLoader';
 import { ReminderDetailScreen } from '@/src/components/reminders/ReminderDetailScreen';
-import { useReminder } from '@/src/hooks/useReminders';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
+import { useReminder } from '@/src/hooks/useReminders';
 
 export default function ReminderRoute(): ReactElement {
   const { reminderId } = useLocalSearchParams<{ reminderId: string }>();
