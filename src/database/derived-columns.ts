@@ -31,7 +31,8 @@ export function getDerivedColumns(
   const searchFields = SEARCH_FIELDS_BY_ENTITY[entity];
   const sortField = SORT_FIELD_BY_ENTITY[entity];
   return {
-    searchText: searchFields && foldText(searchFields.map((field) => record[field]).join(' ')),
+    // Every word is between two spaces, so that search can recognize a whole word.
+    searchText: searchFields && foldText(` ${searchFields.map((field) => record[field]).join(' ')} `),
     sortKey: sortField && getLabelSortKey(String(record[sortField])),
   };
 }

@@ -74,7 +74,7 @@ export function applyEntry(
 }
 
 /** A field conflicts when the server's value differs from both the base value and the local value. */
-export function listConflictFields({ payload, baseValues }: OutboxEntry, serverCopy: SyncRecord): string[] {
+function listConflictFields({ payload, baseValues }: OutboxEntry, serverCopy: SyncRecord): string[] {
   return Object.keys(baseValues).filter(
     (field) =>
       !isSameValue(serverCopy[field], baseValues[field]) && !isSameValue(serverCopy[field], payload[field]),

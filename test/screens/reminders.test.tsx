@@ -98,6 +98,14 @@ describe('notifications', () => {
     expect(services.push.scheduledNotifications[0].body).toMatch(/and 299 more checks$/);
   });
 
+  it('names the door in the text', async () => {
+    const { services } = await renderOffline('measures', { role: 'owner' });
+
+    await waitFor(() =>
+      expect(services.push.scheduledNotifications[0].body).toMatch(/^Fire door check · T10 · /),
+    );
+  });
+
   it('opens the reminders when one is tapped', async () => {
     const { services } = await renderOffline('measures');
     await screen.findByText('No measures yet');

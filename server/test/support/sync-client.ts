@@ -8,7 +8,7 @@ export function buildUpdateEntry(entity, record, payload) {
   return { ...buildCreateEntry(entity, payload, record.id), isCreate: false, baseVersion: record.version };
 }
 
-export function buildDeleteEntry(entity, record) {
+function buildDeleteEntry(entity, record) {
   return { ...buildUpdateEntry(entity, record, {}), op: 'delete' };
 }
 

@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DOCUMENT_TYPES } from '@/server/src/rules/enums';
-import { canCreateRecord } from '@/server/src/rules/permissions';
 import type { DocumentType } from '@/src/database/repositories/documents';
-import { getCreatePath } from '@/src/domain/routes';
+import { useCreateAction } from '@/src/hooks/useCreateAction';
 import { useDocumentGroups } from '@/src/hooks/useDocuments';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 import { useRowLimit } from '@/src/hooks/useRowLimit';
@@ -23,20 +21,18 @@ import { QueryContent } from '../ui/QueryContent';
 
 export function DocumentListScreen(): ReactElement {
   const { t } = useTranslation();
-  const { property, actor } = useCurrentProperty();
+  const { property } = useCurrentProperty();
   const [selectedType, setSelectedType] = useState<DocumentType | null>(null);
   const { limit, loadMore } = useRowLimit();
   const query = useDocumentGroups(property.id, selectedType, limit);
 
   const loadedCount = query.data?.flatMap((group) => group.documents).length ?? 0;
   const hasDocuments = selectedType !== null || query.isPlaceholderData || loadedCount > 0;
-  const uploadHref = {
-    pathname: getCreatePath(property.id, 'document'),
-    params: selectedType ? { type: selectedType } : {},
-  };
-  const uploadAction = canCreateRecord(actor, 'document')
-    ? ({ label: t('documents.upload'), icon: 'upload', onPress: () => router.navigate(uploadHref) } as const)
-    : undefined;
+  const uploadAction = useCreateAction('document', t('documents.upload'), {
+    icon: 'upload',
+    params: selectedType ? { type: selectedType } : undefined,
+  });
+
   const emptyState = hasDocuments ? (
     <NoMatchView onClearFilters={() => setSelectedType(null)} />
   ) : (

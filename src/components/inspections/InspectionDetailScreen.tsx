@@ -1,11 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canEditRecord } from '@/server/src/rules/permissions';
 import type { InspectionDetails } from '@/src/database/repositories/inspections';
-import { getEditPath } from '@/src/domain/routes';
-import { useDeleteAction } from '@/src/hooks/useDeleteAction';
 import { useMemberNames } from '@/src/hooks/useMemberships';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 import { useTicket } from '@/src/hooks/useTickets';
@@ -16,19 +12,17 @@ import { ChecklistRow } from './ChecklistRow';
 import { InspectionResultCard } from './InspectionResultCard';
 import { ConflictNotice } from '../history/ConflictNotice';
 import { RecordHistory } from '../history/RecordHistory';
-import { navigateBack } from '../layout/navigate-back';
 import { PageHeader } from '../layout/PageHeader';
 import { ScreenContainer } from '../layout/ScreenContainer';
 import { ScrollContent } from '../layout/ScrollContent';
 import { UploadFailureNotice } from '../photos/UploadFailureNotice';
+import { EditAndDeleteButtons } from '../records/EditAndDeleteButtons';
 import { RecordHeading } from '../records/RecordHeading';
 import { APPEARANCE_BY_RESULT } from '../reminders/status-appearance';
 import { TargetFacts } from '../reminders/TargetFacts';
 import { TicketRow } from '../tickets/TicketRow';
-import { CircleButton } from '../ui/CircleButton';
 import { InitialsAvatar } from '../ui/InitialsAvatar';
 import { ItemRow } from '../ui/ItemRow';
-import { MenuButton } from '../ui/MenuButton';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { StatusBadge } from '../ui/StatusBadge';
@@ -37,42 +31,25 @@ type Props = { inspection: InspectionDetails };
 
 export function InspectionDetailScreen({ inspection }: Props): ReactElement {
   const { t } = useTranslation();
-  const { property, actor } = useCurrentProperty();
+  const { property } = useCurrentProperty();
   const getMemberName = useMemberNames(property.id);
   const { data: ticket } = useTicket(property.id, inspection.ticketId);
   const name = joinDetails(inspection.title, formatCalendarDate(inspection.doneAt));
-  const deleteInspection = useDeleteAction({
-    entity: 'inspection',
-    record: inspection,
-    name,
-    onDeleted: navigateBack,
-  });
   const authorName = getMemberName(inspection.doneBy);
-
-  const actions = (
-    <>
-      <CircleButton
-        icon="edit-2"
-        label={t('reminders.inspection.edit')}
-        onPress={() => router.navigate(getEditPath(property.id, 'inspection', inspection.id))}
-      />
-      <MenuButton
-        title={name}
-        actions={[
-          {
-            label: t('reminders.inspection.delete'),
-            icon: 'trash-2',
-            isDestructive: true,
-            onPress: deleteInspection.run,
-          },
-        ]}
-      />
-    </>
-  );
 
   return (
     <ScreenContainer>
-      <PageHeader actions={canEditRecord(actor, 'inspection', inspection) && actions} />
+      <PageHeader
+        actions={
+          <EditAndDeleteButtons
+            entity="inspection"
+            record={inspection}
+            name={name}
+            editLabel={t('reminders.inspection.edit')}
+            deleteLabel={t('reminders.inspection.delete')}
+          />
+        }
+      />
       <ScrollContent>
         <RecordHeading overline={t('terms.entity.inspection')} title={inspection.title} />
         <ConflictNotice entity="inspection" record={inspection} />

@@ -4,11 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { canDeleteRecord, canEditRecord } from '@/server/src/rules/permissions';
+import { canEditRecord } from '@/server/src/rules/permissions';
 import type { MeasureWithPhotos } from '@/src/database/repositories/measures';
 import { getEditPath } from '@/src/domain/routes';
 import { useBottomInset } from '@/src/hooks/useBottomInset';
-import { useDeleteAction } from '@/src/hooks/useDeleteAction';
 import { useMemberNames } from '@/src/hooks/useMemberships';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 import { joinDetails } from '@/src/i18n/format';
@@ -24,10 +23,10 @@ import { PageHeader } from '../layout/PageHeader';
 import { ScreenContainer } from '../layout/ScreenContainer';
 import { PhotoCarousel } from '../photos/PhotoCarousel';
 import { UploadFailureNotice } from '../photos/UploadFailureNotice';
+import { EditAndDeleteButtons } from '../records/EditAndDeleteButtons';
 import { RecordHeading } from '../records/RecordHeading';
 import { LinkedTickets } from '../tickets/LinkedTickets';
 import { CircleButton } from '../ui/CircleButton';
-import { MenuButton } from '../ui/MenuButton';
 
 type Props = { measure: MeasureWithPhotos };
 
@@ -36,12 +35,6 @@ export function MeasureDetailScreen({ measure }: Props): ReactElement {
   const bottomInset = useBottomInset();
   const { property, actor } = useCurrentProperty();
   const getMemberName = useMemberNames(property.id);
-  const deleteMeasure = useDeleteAction({
-    entity: 'measure',
-    record: measure,
-    name: measure.title,
-    onDeleted: navigateBack,
-  });
   const canEdit = canEditRecord(actor, 'measure', measure);
   const hasPhotos = measure.photos.length > 0;
 
@@ -54,23 +47,14 @@ export function MeasureDetailScreen({ measure }: Props): ReactElement {
     <PageHeader
       leading={<CircleButton icon="arrow-left" label={t('common.back')} fill={fill} onPress={navigateBack} />}
       actions={
-        <>
-          {canEdit && (
-            <CircleButton icon="edit-2" label={t('measures.edit')} fill={fill} onPress={openEditor} />
-          )}
-          <MenuButton
-            title={measure.title}
-            fill={fill}
-            actions={[
-              canDeleteRecord(actor, 'measure', measure) && {
-                label: t('measures.delete'),
-                icon: 'trash-2',
-                isDestructive: true,
-                onPress: deleteMeasure.run,
-              },
-            ]}
-          />
-        </>
+        <EditAndDeleteButtons
+          entity="measure"
+          record={measure}
+          name={measure.title}
+          editLabel={t('measures.edit')}
+          deleteLabel={t('measures.delete')}
+          fill={fill}
+        />
       }
     />
   );

@@ -21,7 +21,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 
 export function MeasureListScreen(): ReactElement {
   const { t } = useTranslation();
-  const { property, actor } = useCurrentProperty();
+  const { property } = useCurrentProperty();
   const [filter, setFilter] = useState<MeasureFilter>({});
   const { limit, loadMore } = useRowLimit();
   const query = useMeasures(property.id, filter, limit);

@@ -13,10 +13,12 @@ import { getEditPath, type RoutableEntity } from '@/src/domain/routes';
 import { useDeleteAction } from '@/src/hooks/useDeleteAction';
 import { useFeedback } from '@/src/hooks/useFeedback';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
+import type { ColorToken } from '@/src/theme/tokens';
 
 import { navigateBack } from '../layout/navigate-back';
 import { CircleButton } from '../ui/CircleButton';
 import { MenuButton } from '../ui/MenuButton';
+import type { MenuAction } from '../ui/MenuSheet';
 
 type Props = {
   entity: RoutableEntity & ContentEntity;
@@ -26,6 +28,9 @@ type Props = {
   deleteLabel: string;
   /** When set, deleting shows this explanation and keeps the record. */
   inUseMessage?: string;
+  /** They precede the delete action in the menu. */
+  otherActions?: MenuAction[];
+  fill?: ColorToken;
 };
 
 /** The header actions of a record's screen, as far as the role allows them. */
@@ -36,6 +41,8 @@ export function EditAndDeleteButtons({
   editLabel,
   deleteLabel,
   inUseMessage,
+  otherActions = [],
+  fill,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { showDialog } = useFeedback();
@@ -56,13 +63,18 @@ export function EditAndDeleteButtons({
         <CircleButton
           icon="edit-2"
           label={editLabel}
+          fill={fill}
           onPress={() => router.navigate(getEditPath(property.id, entity, record.id))}
         />
       )}
       {canDeleteRecord(actor, entity, record) && (
         <MenuButton
           title={name}
-          actions={[{ label: deleteLabel, icon: 'trash-2', isDestructive: true, onPress: requestDeletion }]}
+          fill={fill}
+          actions={[
+            ...otherActions,
+            { label: deleteLabel, icon: 'trash-2', isDestructive: true, onPress: requestDeletion },
+          ]}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canCreateRecord, canEditRecord } from '@/server/src/rules/permissions';
+import { canCreateRecord } from '@/server/src/rules/permissions';
 import type { ReminderDetails } from '@/src/database/repositories/reminders';
 import { buildReminderSubject } from '@/src/domain/inspection-form';
 import { useInspectionSheet } from '@/src/hooks/useInspectionSheet';
@@ -38,9 +38,7 @@ export function ReminderDetailScreen({ reminder }: Props): ReactElement {
 
   return (
     <ScreenContainer>
-      <PageHeader
-        actions={canEditRecord(actor, 'reminder', reminder) && <ReminderActions reminder={reminder} />}
-      />
+      <PageHeader actions={<ReminderActions reminder={reminder} />} />
       <ScrollContent>
         <RecordHeading overline={t('terms.entity.reminder')} title={reminder.title} />
         <ConflictNotice entity="reminder" record={reminder} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,7 @@ import { groupByKey } from '@/server/src/rules/group-by';
 import { canCreateRecord } from '@/server/src/rules/permissions';
 import type { ReminderDetails } from '@/src/database/repositories/reminders';
 import { getReminderStatus } from '@/src/domain/reminder-status';
-import { getCreatePath } from '@/src/domain/routes';
+import { useCreateAction } from '@/src/hooks/useCreateAction';
 import { useCurrentProperty } from '@/src/hooks/useProperties';
 import { type ReminderPage, useReminders } from '@/src/hooks/useReminders';
 import { useRowLimit } from '@/src/hooks/useRowLimit';
@@ -32,12 +31,7 @@ export function ReminderListScreen(): ReactElement {
     limit,
   );
   const hasReminders = isFiltered || query.isPlaceholderData || Boolean(query.data?.reminders.length);
-  const canCreate = canCreateRecord(actor, 'reminder');
-  const createAction = {
-    label: t('reminders.create'),
-    icon: 'plus',
-    onPress: () => router.navigate(getCreatePath(property.id, 'reminder')),
-  } as const;
+  const createAction = useCreateAction('reminder', t('reminders.create'));
 
   function buildSections({ reminders, counts, today }: ReminderPage): ListSection<ReminderDetails>[] {
     const remindersByStatus = groupByKey(reminders, (reminder) => getReminderStatus(reminder, today));
@@ -54,8 +48,8 @@ export function ReminderListScreen(): ReactElement {
     <EmptyStateView
       icon="bell"
       title={t('reminders.emptyTitle')}
-      message={t(canCreate ? 'reminders.emptyMessage' : 'reminders.emptyReadOnlyMessage')}
-      action={canCreate ? createAction : undefined}
+      message={t(createAction ? 'reminders.emptyMessage' : 'reminders.emptyReadOnlyMessage')}
+      action={createAction}
     />
   );
   const filterChip = (
@@ -88,7 +82,7 @@ export function ReminderListScreen(): ReactElement {
           />
         )}
       </QueryContent>
-      {hasReminders && canCreate && <FloatingAction {...createAction} />}
+      {hasReminders && createAction && <FloatingAction {...createAction} />}
     </>
   );
 }

@@ -17,7 +17,6 @@ export const REMINDER_TABLES = [reminders, inspections, doors, components];
 
 const IS_TARGET_DOOR = and(eq(doors.id, reminders.targetId), isNull(doors.deletedAt));
 const IS_TARGET_COMPONENT = and(eq(components.id, reminders.targetId), isNull(components.deletedAt));
-const TARGET_LABEL = sql<string | null>`coalesce(${doors.label}, ${components.name})`;
 
 function buildFilterCondition({ propertyIds, id, assigneeId, targetId }: ReminderFilter): SQL | undefined {
   return and(
@@ -40,7 +39,7 @@ export async function listReminders(
     .select({
       ...getTableColumns(reminders),
       nextDue,
-      targetLabel: TARGET_LABEL,
+      targetLabel: sql<string | null>`coalesce(${doors.label}, ${components.name})`,
     })
     .from(reminders)
     .leftJoin(doors, IS_TARGET_DOOR)
@@ -103,12 +102,12 @@ export async function listDueDateGroups(
       active: reminders.active,
       nextDue,
       title: reminders.title,
-      targetLabel: TARGET_LABEL,
+      targetLabel: sql<string | null>`coalesce(
+        (select ${doors.label} from ${doors} where ${IS_TARGET_DOOR}),
+        (select ${components.name} from ${components} where ${IS_TARGET_COMPONENT}))`,
       reminderCount: count(),
     })
     .from(reminders)
-    .leftJoin(doors, IS_TARGET_DOOR)
-    .leftJoin(components, IS_TARGET_COMPONENT)
     .where(and(buildFilterCondition({ propertyIds: [propertyId] }), eq(reminders.active, true), condition))
     .groupBy(nextDue)
     .orderBy(nextDue);

@@ -23,13 +23,10 @@ const NUMBER_PREFIX_PATTERN = /(^|\s)(vkf|aeai|aicaa|no\.?|nr\.?|n[.°º]|#)\s*(
 
 /** Whole words rank before word prefixes. Within each, the start of the record's name ranks first. */
 function buildRank(searchText: SQLiteColumn, phrase: string): SQL<number> {
-  const words = sql`(' ' || ${searchText} || ' ')`;
-  return sql`case
-    when instr(${words}, ${` ${phrase}`}) = 0 then 4
-    when instr(${words}, ${` ${phrase} `}) = 1 then 0
-    when instr(${words}, ${` ${phrase} `}) > 1 then 1
-    when instr(${searchText}, ${phrase}) = 1 then 2
-    else 3 end`;
+  return sql`case instr(${searchText}, ${` ${phrase} `})
+    when 0 then case instr(${searchText}, ${` ${phrase}`}) when 0 then 4 when 1 then 2 else 3 end
+    when 1 then 0
+    else 1 end`;
 }
 
 function getBestRank({ records }: RecordGroup): number {

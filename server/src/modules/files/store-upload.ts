@@ -11,6 +11,9 @@ import { MAX_UPLOAD_BYTES } from '../../rules/limits.ts';
 
 const THUMBNAIL_EDGE_PIXELS = 512;
 
+// Each image is decoded once, so the cache would only hold memory.
+sharp.cache(false);
+
 /** `truncated` becomes true when the multipart parser reaches MAX_UPLOAD_BYTES. */
 export type UploadStream = Readable & { truncated: boolean };
 
