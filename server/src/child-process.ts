@@ -13,7 +13,8 @@ type ProcessRunnerOptions = {
   /** A script that reads JSON from stdin and writes its result to stdout. */
   scriptUrl: string;
   maxProcessCount: number;
-  timeoutMs: number;
+  /** The longest time without output, which also passes when the client has stopped reading. */
+  idleTimeoutMs: number;
 };
 
 /** Returns the URL of a script beside `moduleUrl`, which ends in `.ts` in the sources and in `.js` in the build. */
@@ -28,7 +29,7 @@ export function getSiblingScriptUrl(moduleUrl: string, baseName: string): string
 export function createProcessRunner<Input>({
   scriptUrl,
   maxProcessCount,
-  timeoutMs,
+  idleTimeoutMs,
 }: ProcessRunnerOptions): (input: Input) => Readable {
   const runLimited = pLimit(maxProcessCount);
   const nodeArguments = [
@@ -43,13 +44,18 @@ export function createProcessRunner<Input>({
     }
     const child = spawn(process.execPath, nodeArguments, {
       stdio: ['pipe', 'pipe', 'inherit'],
-      signal: AbortSignal.timeout(timeoutMs),
     });
+    const idleTimer = setTimeout(
+      () => output.destroy(new Error(`${scriptUrl} exceeded idleTimeoutMs ${idleTimeoutMs}`)),
+      idleTimeoutMs,
+    );
     output.once('close', () => {
+      clearTimeout(idleTimer);
       child.kill();
       child.stdout.destroy();
     });
     child.stdout.pipe(output, { end: false });
+    child.stdout.on('data', () => idleTimer.refresh());
 
     const [[exitCode, signalName]] = await Promise.all([
       once(child, 'exit'),

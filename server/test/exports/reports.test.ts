@@ -125,6 +125,12 @@ describe('measures report', () => {
     expect(text.match(/\w+ seal/g)).toEqual(['Matching seal']);
   });
 
+  it('prints a diameter sign that the font lacks as Ø', async ({ context, owner }) => {
+    await createRecord(owner, 'measure', { title: 'Collar ⌀110' });
+
+    expect(await fetchReportText(context, owner, 'measures')).toContain('Collar Ø110');
+  });
+
   it('marks a photo that has not been uploaded', async ({ context, owner }) => {
     await createRecord(owner, 'photo');
 
@@ -165,6 +171,14 @@ describe('logbook', () => {
     const text = await fetchReportText(context, owner, 'logbook');
 
     expect(text).toContain('2 Open defects 1 Overdue checks 1 Expired certificates');
+  });
+
+  it('names the deleted door of a past inspection', async ({ context, owner }) => {
+    const { door } = await createCheckedDoor(owner);
+
+    await owner.deleteRecord('door', door);
+
+    expect(await fetchReportText(context, owner, 'logbook')).toContain('Fire door check · T7');
   });
 
   it('keeps quotes and line breaks of the property name out of the header', async ({ context }) => {

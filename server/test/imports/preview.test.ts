@@ -51,6 +51,9 @@ describe('door lists', () => {
     ['Italian headings', 'N. porta;Locale\nT1;Hall'],
     ['a separator declaration', 'sep=;\nTür;Raum\nT1;Hall'],
     ['a title without delimiters', 'Türliste, Block A\n\nTür;Raum;Zone;Geschoss\nT1;Hall;A;EG\n\n\n'],
+    ['title lines with commas', 'Liste\nSeestrasse 1, Zürich\nMai, 2026\nTür;Raum\nT1;Hall'],
+    ['a title that starts like a bitmap', 'BM Immobilien AG;\nTür;Raum\nT1;Hall'],
+    ['a heading above two columns', 'Tür;;Lage\nTyp;Nr.;Raum\nHolz;T1;Hall'],
     ['mixed line endings', 'Tür;Raum\r\nT1;Hall\n'],
     ['a heading over two rows', 'Tür;Raum\nNr.;\nT1;Hall'],
     ['a running number before the door number', 'Pos.;Tür-Nr.;Raum\n1;T1;Hall'],
@@ -87,6 +90,47 @@ describe('door lists', () => {
     expect(await previewDoorValues(content)).toMatchObject([{ floor: 'EG' }, { floor: 'EG' }]);
   });
 
+  it('reads a long French list in Windows-1252', async () => {
+    const lines = Array.from({ length: 300 }, (_, index) => `P${index};2ème étage;Pièce ${index}`);
+
+    const values = await previewDoorValues(
+      iconv.encode(['Porte;Niveau;Local', ...lines].join('\n'), 'win1252'),
+    );
+
+    expect(values[0]).toMatchObject({ floor: '2ème étage', room: 'Pièce 0' });
+  });
+
+  it('reports a section title but not a door without details', async () => {
+    const rows = await previewDoorRows('Tür;Raum\nErdgeschoss;\nT1;Hall\nT2;Lab\nT3;Store\nT4;');
+
+    expect(rows.filter(({ errors }) => errors.length > 0)).toMatchObject([
+      { rowNumber: 2, errors: [{ code: 'not_a_door' }] },
+    ]);
+  });
+
+  it('reports a door number that became a date', async () => {
+    const rows = await previewDoorRows(buildWorkbook([['Door'], [{ t: 'n', v: 46296, z: 'd-mmm' }]]));
+
+    expect(rows).toMatchObject([{ errors: [{ code: 'date_value' }] }]);
+  });
+
+  it('reads dashes as no compartments', async () => {
+    const rows = await previewDoorRows('Door;Compartment A;Compartment B\nT1;-;-');
+
+    expect(rows).toMatchObject([{ values: { compartmentA: '', compartmentB: '' }, errors: [] }]);
+  });
+
+  it.each([
+    ['a hidden sheet', [['Door'], ['Old']], 1],
+    ['a sheet with 366 columns', [Array(366).fill('Day')], 0],
+  ])('ignores %s before the list', async (_description, firstRows, visibility) => {
+    const workbook = utils.book_new(utils.aoa_to_sheet(firstRows));
+    utils.book_append_sheet(workbook, utils.aoa_to_sheet([['Door'], ['T1']]));
+    utils.book_set_sheet_visibility(workbook, 0, visibility);
+
+    expect(await previewDoorValues(write(workbook, { type: 'buffer' }))).toMatchObject([{ label: 'T1' }]);
+  });
+
   it('counts title rows and empty rows in rowNumber', async () => {
     const rows = await previewDoorRows(await readFixture('doors-excel-de.csv'));
 
@@ -102,7 +146,7 @@ describe('door lists', () => {
   it.each([
     ['missing_label', ';Hall;;'],
     ['duplicate_label', 't1;Hall;;'],
-    ['total_row', 'Total 1;;;'],
+    ['not_a_door', 'Gesamttotal;1;;'],
     ['extra_cells', 'T2;Hall;A;B;C'],
     ['value_too_long', `T2;${'x'.repeat(121)};;`],
     ['formula_error', 'T2;#REF!;;'],
@@ -133,6 +177,8 @@ describe('locking plans', () => {
   it.each([
     ['door fields and remarks', 'Tür;Geschoss;GHS;Lager;Bemerkung;Hinweis\nT1;EG;X;;;Später ersetzen'],
     ['names in a second heading row', 'Tür;Schlüssel;\n;GHS;Lager\nT1;X;.'],
+    ['key counts below the names', 'Tür;GHS;Lager\n;3;12\nT1;X;.'],
+    ['cylinder data', 'Tür;Typ;Länge;GHS;Lager\nT1;DZ;30;X;.'],
     ['names above the heading row', ';GHS;Lager\nTür;;\nT1;X;.'],
   ])('finds the key groups of a plan with %s', async (_description, content) => {
     expect(await previewKeyGroupNames(content)).toEqual(['GHS', 'Lager']);

@@ -6,7 +6,7 @@ import { expect, it } from 'vitest';
 import { createProcessRunner } from '../../src/child-process.ts';
 
 const scriptUrl = new URL('../support/echo-process.ts', import.meta.url).href;
-const runProcess = createProcessRunner({ scriptUrl, maxProcessCount: 1, timeoutMs: 60_000 });
+const runProcess = createProcessRunner({ scriptUrl, maxProcessCount: 1, idleTimeoutMs: 60_000 });
 
 it('streams the whole output of a process', async () => {
   expect(await text(runProcess({ byteCount: 1_000_000, exitCode: 0 }))).toHaveLength(1_000_000);
@@ -14,6 +14,14 @@ it('streams the whole output of a process', async () => {
 
 it('fails the stream when the process fails after writing', async () => {
   await expect(text(runProcess({ byteCount: 10, exitCode: 1 }))).rejects.toThrow('exit code 1');
+});
+
+it('fails a stream that nobody reads after idleTimeoutMs', async () => {
+  const runShortProcess = createProcessRunner({ scriptUrl, maxProcessCount: 1, idleTimeoutMs: 500 });
+
+  const [error] = await once(runShortProcess({ byteCount: 10_000_000, exitCode: 0 }), 'error');
+
+  expect(error.message).toContain('exceeded idleTimeoutMs 500');
 });
 
 it('starts a queued process once the stream of the running one is destroyed', async () => {

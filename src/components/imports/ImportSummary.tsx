@@ -30,10 +30,18 @@ export function ImportSummary({ source: { file, preview }, plan, onOpenMapping }
           action={{ label: t('common.choose'), onPress: onOpenMapping }}
         />
       )}
+      {sheetNames.length > 1 && (
+        <NoticeBanner
+          tone="neutral"
+          icon="layers"
+          message={t('imports.singleSheet', { name: sheetNames[sheetIndex] })}
+          action={{ label: t('common.choose'), onPress: onOpenMapping }}
+        />
+      )}
       <RowGroup>
         <ItemRow
           title={t('imports.columnsUsed', { current: usedColumns.length, total: columns.length })}
-          subtitle={joinDetails(file.name, sheetNames[sheetIndex])}
+          subtitle={file.name}
           leading={<IconTile icon="columns" />}
           onPress={onOpenMapping}
         />

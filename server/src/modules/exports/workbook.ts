@@ -15,7 +15,7 @@ export type WorkbookSheet = { name: string; rows: string[][] };
 export const renderWorkbook = createProcessRunner<WorkbookSheet[]>({
   scriptUrl: getSiblingScriptUrl(import.meta.url, 'workbook-process'),
   maxProcessCount: 2,
-  timeoutMs: 5 * 60_000,
+  idleTimeoutMs: 60_000,
 });
 
 /** Returns the door list and the locking plan in the form that the import reads. */

@@ -1,7 +1,4 @@
-import { ApiError } from '../../errors.ts';
-import { MAX_IMPORT_COLUMN_COUNT } from '../../rules/limits.ts';
-
-const GRANT_MARKS = new Set(['X', 'x', '×', '✓', '✔']);
+const GRANT_MARKS = new Set(['X', 'x', '×', '✓', '✔', '✔\uFE0F']);
 const DENIAL_MARKS = new Set(['', '.', '·', '-', '–', '—', '−']);
 
 /** Returns null for an unknown mark. */
@@ -12,14 +9,7 @@ export function parseAccessMark(text: string): boolean | null {
   return DENIAL_MARKS.has(text) ? false : null;
 }
 
-/** Counts the columns up to the last non-empty cell, and throws above MAX_IMPORT_COLUMN_COUNT. */
+/** Counts the columns up to the last non-empty cell. */
 export function countUsedColumns(cells: string[]): number {
-  const columnCount = cells.findLastIndex(Boolean) + 1;
-  if (columnCount > MAX_IMPORT_COLUMN_COUNT) {
-    throw new ApiError(
-      'import_too_many_columns',
-      `columnCount ${columnCount} exceeds MAX_IMPORT_COLUMN_COUNT ${MAX_IMPORT_COLUMN_COUNT}`,
-    );
-  }
-  return columnCount;
+  return cells.findLastIndex(Boolean) + 1;
 }

@@ -40,7 +40,7 @@ const HEADINGS_BY_FIELD: Record<DoorImportField, string[]> = {
 /** Columns of a locking plan that are neither door fields nor key groups. */
 const OTHER_HEADINGS = [
   ...['Bemerkung', 'Bemerkungen', 'Remarque', 'Remarques', 'Osservazioni', 'Note', 'Notes', 'Remarks'],
-  ...['Anzahl', 'Stück', 'Stk.', 'Quantité', 'Quantità', 'Quantity', 'Qty', 'Total'],
+  ...['Kommentar', 'Anzahl', 'Stück', 'Stk.', 'Quantité', 'Quantità', 'Quantity', 'Qty', 'Total'],
 ];
 
 function getHeadingKey(heading: string): string {

@@ -3,12 +3,14 @@ import { matchHeading } from './headings.ts';
 import type { Sheet } from './read-sheets.ts';
 import type { ColumnField, ImportColumn, ImportKind, ImportMapping } from './schemas.ts';
 import { ApiError } from '../../errors.ts';
-import { MAX_NAME_LENGTH } from '../../rules/limits.ts';
+import { MAX_IMPORT_COLUMN_COUNT, MAX_NAME_LENGTH } from '../../rules/limits.ts';
+import { foldText } from '../../rules/text.ts';
 
 const HEADING_SEARCH_ROW_COUNT = 50;
 const SAMPLE_ROW_COUNT = 200;
 const SAMPLE_VALUE_COUNT = 3;
 const MAX_MARK_LENGTH = 2;
+const LOCKING_PLAN_NAME_PATTERN = /locking|schliess|fermeture|chiusura/;
 
 export type SheetLayout = { sheetIndex: number; headingRowNumber: number; columns: ImportColumn[] };
 
@@ -21,12 +23,14 @@ function listCandidateColumns(rows: string[][], headingRowNumber: number): Candi
   const isUpperRowTitle = upperCells.filter(Boolean).length === 1;
   const columnCount = Math.max(...[upperCells, lowerCells, ...sampleRows].map(countUsedColumns));
 
-  return Array.from({ length: columnCount }, (_, index) => {
+  // One column above the limit is enough to refuse the sheet.
+  return Array.from({ length: Math.min(columnCount, MAX_IMPORT_COLUMN_COUNT + 1) }, (_, index) => {
     const [upperText = '', lowerText = ''] = [upperCells[index], lowerCells[index]];
     const heading = lowerText || (isUpperRowTitle ? '' : upperText);
+    const groupText = lowerText && (upperCells.slice(0, index + 1).findLast(Boolean) ?? '');
     return {
       heading,
-      match: matchHeading(`${upperText} ${lowerText}`) ?? matchHeading(heading),
+      match: matchHeading(`${groupText || upperText} ${lowerText}`) ?? matchHeading(heading),
       values: sampleRows.flatMap((cells) => cells[index] || []),
     };
   });
@@ -40,9 +44,9 @@ function isKeyGroupColumn({ heading, match, values }: CandidateColumn): boolean 
       values.every((value) => parseAccessMark(value) !== null)
     );
   }
-  return (
-    heading !== '' && 2 * values.filter((value) => value.length <= MAX_MARK_LENGTH).length >= values.length
-  );
+  const hasKnownMark = values.length === 0 || values.some((value) => parseAccessMark(value) !== null);
+  const shortValues = values.filter((value) => value.length <= MAX_MARK_LENGTH);
+  return heading !== '' && hasKnownMark && 2 * shortValues.length >= values.length;
 }
 
 function detectFields(kind: ImportKind, columns: CandidateColumn[]): ColumnField[] {
@@ -105,7 +109,7 @@ function findHeadingRowNumber(kind: ImportKind, rows: string[][]): number {
   return kind === 'lockingPlan' && hasKeyGroupRow(rows, rowIndex) ? rowIndex + 2 : rowIndex + 1;
 }
 
-/** Whether the key groups are named in a second heading row, which has no door and no mark. */
+/** Whether the key groups are named in a second heading row, which has no door, mark or key count. */
 function hasKeyGroupRow(rows: string[][], headingRowIndex: number): boolean {
   const [headings = [], cells = []] = rows.slice(headingRowIndex);
   const newCells = cells.flatMap((text, index) =>
@@ -113,7 +117,10 @@ function hasKeyGroupRow(rows: string[][], headingRowIndex: number): boolean {
   );
   return (
     newCells.length > 0 &&
-    newCells.every(({ text, heading }) => !matchHeading(heading) && parseAccessMark(text) === null)
+    newCells.every(
+      ({ text, heading }) =>
+        !matchHeading(heading) && parseAccessMark(text) === null && !(heading && /^\d+$/.test(text)),
+    )
   );
 }
 
@@ -134,9 +141,21 @@ export function resolveLayout(kind: ImportKind, sheets: Sheet[], mapping: Import
       headingRowNumber: mapping.headingRowNumber ?? findHeadingRowNumber(kind, rows),
     }),
   );
-  const layout = layouts[mapping.sheetIndex ?? findMaxIndex(layouts.map(scoreLayout))];
+  const scores = layouts.map(scoreLayout);
+  const namedSheetIndex = sheets.findIndex(
+    ({ name }, index) =>
+      kind === 'lockingPlan' && scores[index] && LOCKING_PLAN_NAME_PATTERN.test(foldText(name)),
+  );
+  const layout =
+    layouts[mapping.sheetIndex ?? (namedSheetIndex === -1 ? findMaxIndex(scores) : namedSheetIndex)];
   if (!layout) {
     throw new ApiError('invalid_request', `file has no sheet at sheetIndex ${mapping.sheetIndex}`);
+  }
+  if (layout.columns.length > MAX_IMPORT_COLUMN_COUNT) {
+    throw new ApiError(
+      'import_too_many_columns',
+      `The sheet exceeds MAX_IMPORT_COLUMN_COUNT ${MAX_IMPORT_COLUMN_COUNT}`,
+    );
   }
   return layout;
 }

@@ -10,11 +10,11 @@ export async function buildPreview(
 ): Promise<ImportPreview> {
   const sheets = await readSheets(content);
   const layout = { ...resolveLayout(kind, sheets, mapping), sheetNames: sheets.map(({ name }) => name) };
-  const { rows = [], isDelimitedText } = sheets[layout.sheetIndex] ?? {};
-  const headingCells = rows[layout.headingRowNumber - 1];
+  const sheet = sheets[layout.sheetIndex] ?? { name: '', rows: [] };
+  const headingCells = sheet.rows[layout.headingRowNumber - 1];
   const dataRows = markShiftedRows(
-    listDataRows(rows, layout),
-    isDelimitedText && headingCells ? headingCells.length : Infinity,
+    listDataRows(sheet, layout),
+    sheet.isDelimitedText && headingCells ? headingCells.length : Infinity,
   );
 
   return kind === 'doors'

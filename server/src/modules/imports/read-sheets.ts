@@ -1,4 +1,4 @@
-import { type CellObject, read as readXlsx, type WorkSheet } from '@e965/xlsx';
+import { type CellObject, read as readXlsx, SSF, type WorkSheet } from '@e965/xlsx';
 import chardet from 'chardet';
 import { unzipSync, zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
@@ -9,8 +9,15 @@ import { ApiError } from '../../errors.ts';
 import { MAX_EXPANDED_WORKBOOK_BYTES } from '../../rules/limits.ts';
 import { normalizeText } from '../../rules/text.ts';
 
+const BINARY_CONTENT_PATTERN = /^%PDF|\0/;
+
 /** `rows` has normalized text, and includes empty rows, so that a row's number is its index plus 1. */
-export type Sheet = { name: string; rows: string[][]; isDelimitedText?: boolean };
+export type Sheet = {
+  name: string;
+  rows: string[][];
+  isDelimitedText?: boolean;
+  isDateCell?: (rowIndex: number, columnIndex: number) => boolean;
+};
 
 /** Returns the text that a spreadsheet shows, so that 0.1 in the format `0.00` stays `0.10`. */
 function getCellText(cell: CellObject | undefined): string {
@@ -19,8 +26,12 @@ function getCellText(cell: CellObject | undefined): string {
   return normalizeText((isPlainInteger ? undefined : cell?.w) ?? String(cell?.v ?? ''));
 }
 
+function isDate(cell: CellObject | undefined): boolean {
+  return cell?.t === 'n' && SSF.is_date(cell.z ?? '');
+}
+
 /** A cell that is merged across rows has its value in each of them. */
-function convertWorksheet(worksheet: WorkSheet): string[][] {
+function convertWorksheet(name: string, worksheet: WorkSheet): Sheet {
   const cellRows: (CellObject[] | undefined)[] = worksheet['!data'] ?? [];
   const rows = Array.from(cellRows, (cells = []) => Array.from(cells, getCellText));
   for (const { s: start, e: end } of worksheet['!merges'] ?? []) {
@@ -28,7 +39,7 @@ function convertWorksheet(worksheet: WorkSheet): string[][] {
       row[start.c] = rows[start.r]?.[start.c] ?? '';
     }
   }
-  return rows;
+  return { name, rows, isDateCell: (rowIndex, columnIndex) => isDate(cellRows[rowIndex]?.[columnIndex]) };
 }
 
 /** Returns the workbook without compression. fflate allocates no more than each entry's declared size. */
@@ -51,13 +62,14 @@ function expandWorkbook(content: Buffer): Uint8Array {
 
 function readWorkbook(content: Buffer): Sheet[] {
   try {
-    const { SheetNames, Sheets } = readXlsx(expandWorkbook(content), {
+    const { SheetNames, Sheets, Workbook } = readXlsx(expandWorkbook(content), {
       dense: true,
       cellNF: true,
       cellFormula: false,
       cellHTML: false,
     });
-    return SheetNames.map((name) => ({ name, rows: convertWorksheet(Sheets[name] ?? {}) }));
+    const visibleNames = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden);
+    return visibleNames.map((name) => convertWorksheet(name, Sheets[name] ?? {}));
   } catch (error) {
     throw error instanceof ApiError
       ? error
@@ -66,13 +78,17 @@ function readWorkbook(content: Buffer): Sheet[] {
 }
 
 function readDelimitedText(content: Buffer): Sheet {
-  const encoding = chardet.detect(content) ?? '';
-  if (!iconv.encodingExists(encoding)) {
-    throw new ApiError('import_unreadable', `file has the unsupported encoding ${encoding}`);
+  // chardet takes French and Italian text for ISO-8859-2. All four languages use Windows-1252.
+  const encoding = chardet.detect(content);
+  const text = iconv
+    .decode(content, encoding?.startsWith('UTF') ? encoding : 'windows-1252')
+    .replace(/\r\n?/g, '\n');
+  if (BINARY_CONTENT_PATTERN.test(text)) {
+    throw new ApiError('import_unreadable', 'file is neither XLSX nor delimited text');
   }
-  const text = iconv.decode(content, encoding).replace(/\r\n?/g, '\n');
-  // Empty lines mislead the delimiter detection, but the row numbers need them.
-  const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: true }).meta;
+  // Title lines and empty lines mislead the delimiter detection, but the row numbers need them.
+  const tableText = text.slice(Math.max(text.search(/^.*[;\t]/m), 0));
+  const { delimiter } = Papa.parse(tableText, { preview: 1, skipEmptyLines: true }).meta;
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });
   if (errors[0]) {
     throw new ApiError('import_unclosed_quote', `${errors[0].message} in row ${(errors[0].row ?? 0) + 1}`);
@@ -85,15 +101,7 @@ export async function readSheets(content: Buffer): Promise<Sheet[]> {
     throw new ApiError('import_empty', 'file is empty');
   }
   const fileType = await fileTypeFromBuffer(content);
-  if (fileType?.ext === 'xlsx' || fileType?.ext === 'zip') {
-    return readWorkbook(content);
-  }
-  // file-type takes the byte order mark of UTF-16 for an MPEG frame.
-  if (fileType && fileType.mime !== 'audio/mpeg') {
-    throw new ApiError(
-      'import_unreadable',
-      `file has type ${fileType.mime}, expected XLSX or delimited text`,
-    );
-  }
-  return [readDelimitedText(content)];
+  return fileType?.ext === 'xlsx' || fileType?.ext === 'zip'
+    ? readWorkbook(content)
+    : [readDelimitedText(content)];
 }

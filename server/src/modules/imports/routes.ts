@@ -17,7 +17,7 @@ const MULTIPART_LIMITS = { fileSize: MAX_IMPORT_BYTES, files: 1, fields: 3, fiel
 const runPreviewProcess = createProcessRunner<PreviewInput>({
   scriptUrl: getSiblingScriptUrl(import.meta.url, 'preview-process'),
   maxProcessCount: 2,
-  timeoutMs: 25_000,
+  idleTimeoutMs: 25_000,
 });
 
 const previewFieldsSchema = z.object({

@@ -1,5 +1,6 @@
 import { countUsedColumns, parseAccessMark } from './cells.ts';
 import type { SheetLayout } from './layout.ts';
+import type { Sheet } from './read-sheets.ts';
 import type { DoorImportRow, ImportColumn, ImportRowError, LockingPlanImportRow } from './schemas.ts';
 import { ApiError } from '../../errors.ts';
 import { validateCompartmentPair } from '../../rules/doors.ts';
@@ -7,17 +8,28 @@ import type { DoorImportField } from '../../rules/enums.ts';
 import { MAX_IMPORT_ROW_COUNT, MAX_NAME_LENGTH } from '../../rules/limits.ts';
 import { getNameKey } from '../../rules/text.ts';
 
-const TOTAL_PATTERN = /^(total|totale|subtotal|summe|gesamt|somme|anzahl)\b/i;
+const TOTAL_PATTERN = /^((sub|gesamt|zwischen)?(totale?|summe|somme)|anzahl)\b/i;
+/** Matches text that reads like words rather than a door number: `Erdgeschoss`, `1. OG`. */
+const WORDS_PATTERN = /\p{L}{4}|\s|^\D+$/u;
 /** Matches `#REF!`, `#NAME?` and `#N/A`, and their translations. */
 const FORMULA_ERROR_PATTERN = /^#([A-Z/0]+[!?]|N\/[AD]|NV)$/;
 
-type DataRow = { rowNumber: number; cells: string[]; label: string; errors: ImportRowError[] };
+type SourceRow = { rowNumber: number; cells: string[]; label: string };
+type DataRow = SourceRow & { errors: ImportRowError[] };
 
-function listCellErrors(cells: string[], columns: ImportColumn[]): ImportRowError[] {
+function listCellErrors(
+  { isDateCell }: Sheet,
+  { rowNumber, cells }: SourceRow,
+  columns: ImportColumn[],
+): ImportRowError[] {
   return columns.flatMap(({ index: columnIndex }): ImportRowError[] => {
     const value = cells[columnIndex] ?? '';
     if (value.length > MAX_NAME_LENGTH) {
       return [{ code: 'value_too_long', columnIndex }];
+    }
+    // A spreadsheet turns a typed 1.10 into the first of October.
+    if (isDateCell?.(rowNumber - 1, columnIndex)) {
+      return [{ code: 'date_value', columnIndex }];
     }
     return FORMULA_ERROR_PATTERN.test(value) ? [{ code: 'formula_error', columnIndex, value }] : [];
   });
@@ -28,45 +40,58 @@ function getFieldText(cells: string[], columns: ImportColumn[], field: DoorImpor
   return (column && cells[column.index]) ?? '';
 }
 
-/** Returns the rows below the heading, without empty rows and repeated headings. */
-export function listDataRows(rows: string[][], { headingRowNumber, columns }: SheetLayout): DataRow[] {
-  const textColumns = columns.filter(({ field }) => field !== null && field !== 'keyGroup');
-  const labelHeading = columns.find(({ field }) => field === 'label')?.heading || null;
-  const labelKeys = new Set<string>();
+function countFilledCells({ cells }: SourceRow): number {
+  return cells.filter(Boolean).length;
+}
 
-  function validateLabel(label: string): ImportRowError[] {
+/** Returns a function that must be called once for each of `rows`, in order. */
+function createLabelValidator(rows: SourceRow[]): (row: SourceRow) => ImportRowError[] {
+  const labelKeys = new Set<string>();
+  const hasMostlyFullRows = 2 * rows.filter((row) => countFilledCells(row) > 1).length > rows.length;
+
+  return (row) => {
+    const { label } = row;
+    const isSectionTitle = hasMostlyFullRows && countFilledCells(row) === 1 && WORDS_PATTERN.test(label);
     if (!/[\p{L}\p{N}]/u.test(label)) {
       return [{ code: 'missing_label' }];
+    }
+    if (isSectionTitle || TOTAL_PATTERN.test(label)) {
+      return [{ code: 'not_a_door' }];
     }
     if (labelKeys.has(getNameKey(label))) {
       return [{ code: 'duplicate_label' }];
     }
     labelKeys.add(getNameKey(label));
-    return TOTAL_PATTERN.test(label) ? [{ code: 'total_row' }] : [];
-  }
+    return [];
+  };
+}
 
-  const dataRows = rows
+/** Returns the rows below the heading, without empty rows and repetitions of the heading rows. */
+export function listDataRows(sheet: Sheet, { headingRowNumber, columns }: SheetLayout): DataRow[] {
+  const textColumns = columns.filter(({ field }) => field !== null && field !== 'keyGroup');
+  const joinCells = (cells: string[]): string => cells.filter(Boolean).join();
+  const ignoredLines = new Set(['', ...sheet.rows.slice(0, headingRowNumber).map(joinCells)]);
+  const rows = sheet.rows
     .map((cells, index) => ({
       rowNumber: index + 1,
       cells,
       label: getFieldText(cells, textColumns, 'label'),
     }))
-    .filter(
-      ({ rowNumber, cells, label }) =>
-        rowNumber > headingRowNumber && cells.some(Boolean) && label !== labelHeading,
-    );
-  if (dataRows.length === 0) {
+    .filter(({ rowNumber, cells }) => rowNumber > headingRowNumber && !ignoredLines.has(joinCells(cells)));
+  if (rows.length === 0) {
     throw new ApiError('import_empty', `The sheet has no rows below headingRowNumber ${headingRowNumber}`);
   }
-  if (dataRows.length > MAX_IMPORT_ROW_COUNT) {
+  if (rows.length > MAX_IMPORT_ROW_COUNT) {
     throw new ApiError(
       'import_too_many_rows',
-      `rowCount ${dataRows.length} exceeds MAX_IMPORT_ROW_COUNT ${MAX_IMPORT_ROW_COUNT}`,
+      `rowCount ${rows.length} exceeds MAX_IMPORT_ROW_COUNT ${MAX_IMPORT_ROW_COUNT}`,
     );
   }
-  return dataRows.map((row) => ({
+
+  const validateLabel = createLabelValidator(rows);
+  return rows.map((row) => ({
     ...row,
-    errors: [...validateLabel(row.label), ...listCellErrors(row.cells, textColumns)],
+    errors: [...validateLabel(row), ...listCellErrors(sheet, row, textColumns)],
   }));
 }
 
@@ -84,15 +109,16 @@ export function buildDoorRow(
   columns: ImportColumn[],
 ): DoorImportRow {
   const getText = (field: DoorImportField): string => getFieldText(cells, columns, field);
+  const getZoneName = (field: DoorImportField): string => getText(field).replace(/^[-–—]$/, '');
   const values = {
     label,
     floor: getText('floor'),
     room: getText('room'),
     fireRating: getText('fireRating'),
     cylinderNo: getText('cylinderNo'),
-    zone: getText('zone'),
-    compartmentA: getText('compartmentA'),
-    compartmentB: getText('compartmentB'),
+    zone: getZoneName('zone'),
+    compartmentA: getZoneName('compartmentA'),
+    compartmentB: getZoneName('compartmentB'),
   };
   const code = validateCompartmentPair({
     compartmentAId: getNameKey(values.compartmentA) || null,

@@ -24,7 +24,8 @@ const rowErrorSchema = z
       .enum([
         'missing_label',
         'duplicate_label',
-        'total_row',
+        'not_a_door',
+        'date_value',
         'extra_cells',
         'value_too_long',
         'formula_error',

@@ -48,7 +48,6 @@ export const importsMessages = {
   error: {
     missing_label: 'Die Türnummer fehlt.',
     duplicate_label: 'Eine frühere Zeile hat dieselbe Türnummer.',
-    total_row: 'Das sieht nach einem Total aus, nicht nach einer Tür.',
     extra_cells: 'Diese Zeile hat mehr Zellen als die Überschriften.',
     value_too_long: '«{{column}}» hat mehr als 120 Zeichen.',
     formula_error: '«{{column}}» enthält den Formelfehler {{value}}',
@@ -60,6 +59,9 @@ export const importsMessages = {
     own_key_group: '«{{column}}» ist die eigene Schlüsselgruppe dieser Tür und behält den Zutritt.',
     ambiguous_key_group:
       'Mehrere Spalten oder Schlüsselgruppen heissen «{{column}}»; die Zeichen werden ignoriert.',
+    not_a_door: 'Das sieht nach einer Überschrift oder einem Total aus, nicht nach einer Tür.',
+    date_value:
+      '«{{column}}» enthält ein Datum. Formatieren Sie die Spalte als Text und geben Sie den Wert neu ein.',
   },
   confirm_one: '{{count}} Zeile importieren',
   confirm_other: '{{count}} Zeilen importieren',
@@ -70,4 +72,5 @@ export const importsMessages = {
   doneTitle: 'Import abgeschlossen',
   syncedMessage: 'Alles ist auf dem Server angekommen.',
   sendingMessage: 'Die Änderungen sind unterwegs zum Server. Sie können weiterarbeiten.',
+  singleSheet: 'Nur das Blatt «{{name}}» wird importiert.',
 };

@@ -47,7 +47,6 @@ export const importsMessages = {
   error: {
     missing_label: 'The door number is missing.',
     duplicate_label: 'An earlier row has the same door number.',
-    total_row: 'This looks like a total, not a door.',
     extra_cells: 'This row has more cells than the headings.',
     value_too_long: '“{{column}}” has more than 120 characters.',
     formula_error: '“{{column}}” holds the formula error {{value}}',
@@ -58,6 +57,8 @@ export const importsMessages = {
     ambiguous_door: 'Several doors already have this number.',
     own_key_group: '“{{column}}” is this door’s own key group and keeps its access.',
     ambiguous_key_group: 'Several columns or key groups are named “{{column}}”, so its marks are ignored.',
+    not_a_door: 'This looks like a heading or a total, not a door.',
+    date_value: '“{{column}}” holds a date. Format the column as text and enter the value again.',
   },
   confirm_one: 'Import {{count}} row',
   confirm_other: 'Import {{count}} rows',
@@ -67,4 +68,5 @@ export const importsMessages = {
   doneTitle: 'Import complete',
   syncedMessage: 'Everything has reached the server.',
   sendingMessage: 'The changes are on their way to the server. You can keep working.',
+  singleSheet: 'Only the sheet “{{name}}” is imported.',
 };

@@ -48,7 +48,6 @@ export const importsMessages = {
   error: {
     missing_label: 'Le numéro de porte manque.',
     duplicate_label: 'Une ligne précédente a le même numéro de porte.',
-    total_row: 'Cela ressemble à un total, pas à une porte.',
     extra_cells: 'Cette ligne a plus de cellules que les en-têtes.',
     value_too_long: '« {{column}} » compte plus de 120 caractères.',
     formula_error: '« {{column}} » contient l’erreur de formule {{value}}',
@@ -60,6 +59,9 @@ export const importsMessages = {
     own_key_group: '« {{column}} » est le groupe de clés de cette porte et garde son accès.',
     ambiguous_key_group:
       'Plusieurs colonnes ou groupes de clés s’appellent « {{column}} » ; ces signes sont ignorés.',
+    not_a_door: 'Cela ressemble à un titre ou à un total, pas à une porte.',
+    date_value:
+      '« {{column}} » contient une date. Formatez la colonne en texte et saisissez à nouveau la valeur.',
   },
   confirm_one: 'Importer {{count}} ligne',
   confirm_other: 'Importer {{count}} lignes',
@@ -69,4 +71,5 @@ export const importsMessages = {
   doneTitle: 'Import terminé',
   syncedMessage: 'Tout est arrivé sur le serveur.',
   sendingMessage: 'Les modifications sont en cours d’envoi. Vous pouvez continuer à travailler.',
+  singleSheet: 'Seule la feuille « {{name}} » est importée.',
 };

@@ -47,7 +47,6 @@ export const importsMessages = {
   error: {
     missing_label: 'Manca il numero della porta.',
     duplicate_label: 'Una riga precedente ha lo stesso numero di porta.',
-    total_row: 'Sembra un totale, non una porta.',
     extra_cells: 'Questa riga ha più celle delle intestazioni.',
     value_too_long: '«{{column}}» ha più di 120 caratteri.',
     formula_error: '«{{column}}» contiene l’errore di formula {{value}}',
@@ -58,6 +57,9 @@ export const importsMessages = {
     ambiguous_door: 'Più porte hanno già questo numero.',
     own_key_group: '«{{column}}» è il gruppo di chiavi di questa porta e mantiene l’accesso.',
     ambiguous_key_group: 'Più colonne o gruppi di chiavi si chiamano «{{column}}»; i segni vengono ignorati.',
+    not_a_door: 'Sembra un titolo o un totale, non una porta.',
+    date_value:
+      '«{{column}}» contiene una data. Formatti la colonna come testo e inserisca di nuovo il valore.',
   },
   confirm_one: 'Importa {{count}} riga',
   confirm_other: 'Importa {{count}} righe',
@@ -67,4 +69,5 @@ export const importsMessages = {
   doneTitle: 'Importazione completata',
   syncedMessage: 'Tutto è arrivato sul server.',
   sendingMessage: 'Le modifiche sono in viaggio verso il server. Può continuare a lavorare.',
+  singleSheet: 'Viene importato solo il foglio «{{name}}».',
 };

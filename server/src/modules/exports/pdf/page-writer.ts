@@ -7,6 +7,14 @@ import type { Report, ReportText } from '../report.ts';
 
 const resolvePath = createRequire(import.meta.url).resolve;
 
+/** Replaces symbols that are common on site and that the font lacks. */
+function replaceMissingGlyphs(text: string): string {
+  return text
+    .replace(/[⌀∅]/g, 'Ø')
+    .replace(/[✓✔✅]\uFE0F?/g, 'OK')
+    .replace(/[✗✘❌]/g, '×');
+}
+
 /** A full-width part of a page that is never split across pages. */
 export type Band = { height: number; draw(top: number): void };
 
@@ -97,7 +105,7 @@ export class PageWriter {
   buildText({ content, style, left = PAGE.left, width = PAGE.contentWidth, align }: TextBox): Band {
     const { text: rawText, tone } =
       typeof content === 'string' ? { text: content, tone: undefined } : content;
-    const text = rawText.replace(/\s+/g, ' ');
+    const text = replaceMissingGlyphs(rawText).replace(/\s+/g, ' ');
     const selectFont = (): PDFKit.PDFDocument => this.pdf.font(tone ? 'semibold' : style.font, style.size);
     return {
       height: selectFont().heightOfString(text, { width }),

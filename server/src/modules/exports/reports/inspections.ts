@@ -9,9 +9,10 @@ import type { ReportEntry, ReportText, Tone } from '../report.ts';
 
 export type ReportedInspection = Row<'inspection'> & { lastEdit?: { createdAt: string; authorId: string } };
 
-// Creating a photo writes no revision, and its arrival time says nothing after work offline.
+// Creating a photo writes no revision. The original photo reaches the server together with its inspection.
 const isLaterPhoto = or(
   gt(photos.capturedAt, sql`${inspections.doneAt} + interval '1 minute'`),
+  gt(photos.createdAt, sql`${inspections.createdAt} + interval '1 hour'`),
   ne(photos.authorId, inspections.doneBy),
 );
 

@@ -1,12 +1,12 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import { listInspections, type ReportedInspection } from './inspections.ts';
-import { measures, reminders, tickets } from '../../../database/schema/records.ts';
+import { components, doors, measures, reminders, tickets } from '../../../database/schema/records.ts';
 import { TICKET_PRIORITIES } from '../../../rules/enums.ts';
 import { getDueStatus } from '../../../rules/recurrence.ts';
 import { compareLabels } from '../../../rules/sorting.ts';
 import { UNRESOLVED_STATES } from '../../../rules/tickets.ts';
-import { matchIds } from '../../sync/repository.ts';
+import { matchIds, selectRows } from '../../sync/repository.ts';
 import type { Row } from '../../sync/rows.ts';
 import { type ExportContext, indexById, listRows } from '../export-context.ts';
 
@@ -24,8 +24,10 @@ export type LogbookData = {
 };
 
 export async function loadLogbookData(context: ExportContext): Promise<LogbookData> {
-  const doorRows = await listRows(context, 'door');
-  const componentRows = await listRows(context, 'component');
+  const { transaction, property } = context;
+  // Past inspections also name a door or component that has been deleted.
+  const doorRows = await selectRows(transaction, 'door', eq(doors.scopeId, property.id));
+  const componentRows = await selectRows(transaction, 'component', eq(components.scopeId, property.id));
   const documentRows = await listRows(context, 'document');
   const openTickets = await listRows(context, 'ticket', inArray(tickets.state, UNRESOLVED_STATES));
   const linkedMeasures = await listRows(
@@ -40,7 +42,9 @@ export async function loadLogbookData(context: ExportContext): Promise<LogbookDa
   const activeReminders = await listRows(context, 'reminder', eq(reminders.active, true));
 
   return {
-    doors: doorRows.sort((first, second) => compareLabels(first.label, second.label)),
+    doors: doorRows
+      .filter(({ deletedAt }) => deletedAt === null)
+      .sort((first, second) => compareLabels(first.label, second.label)),
     zonesById: indexById(await listRows(context, 'zone')),
     inspections: await listInspections(context),
     certificates: documentRows
@@ -55,9 +59,9 @@ export async function loadLogbookData(context: ExportContext): Promise<LogbookDa
     overdueReminders: activeReminders
       .filter(({ nextDue }) => getDueStatus(nextDue, context.today) === 'overdue')
       .sort((first, second) => first.nextDue.localeCompare(second.nextDue)),
-    measureCount: await context.transaction.$count(
+    measureCount: await transaction.$count(
       measures,
-      and(eq(measures.scopeId, context.property.id), isNull(measures.deletedAt)),
+      and(eq(measures.scopeId, property.id), isNull(measures.deletedAt)),
     ),
     namesById: new Map([
       ...doorRows.map(({ id, label }) => [id, label] as const),
