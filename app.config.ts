@@ -47,6 +47,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
     },
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [

@@ -9,6 +9,7 @@ import { runExpoCli } from '@/dev/expo-cli';
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'BLUETOOTH',
+  'BLUETOOTH_CONNECT',
   'CAMERA',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',

@@ -24,7 +24,8 @@ export default function SignedInLayout(): ReactElement | null {
     <CurrentUserContext value={user}>
       <CallProvider>
         <Portal.Host>
-          <Stack screenOptions={{ headerShown: false }} />
+          {/* On iOS 26, a swipe across the camera or a photo would otherwise leave the property. */}
+          <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
           <CallOverlay />
         </Portal.Host>
       </CallProvider>

@@ -48,7 +48,7 @@ export function createBrowserCallService(): CallService {
     },
     openTrack: async (constraints) => (await navigator.mediaDevices.getUserMedia(constraints)).getTracks()[0],
     closeTrack: (track) => track.stop(),
-    startAudioSession: () => undefined,
+    startAudioSession: async () => undefined,
     stopAudioSession: () => undefined,
     setSpeakerOn: () => undefined,
     VideoView: BrowserVideoView,

@@ -44,7 +44,8 @@ export type CallService = {
     constraints: { audio: true } | { video: { facingMode: CameraFacing; width: number; height: number } },
   ): Promise<MediaTrack | undefined>;
   closeTrack(track: MediaTrack): void;
-  startAudioSession(): void;
+  /** Routes audio to a connected headset, or else to the speaker. */
+  startAudioSession(): Promise<void>;
   stopAudioSession(): void;
   setSpeakerOn(isSpeakerOn: boolean): void;
   VideoView: ComponentType<VideoViewProps>;

@@ -85,7 +85,8 @@ export class FakeCallService {
     this.openTracks = this.openTracks.filter((openTrack) => openTrack !== track);
   }
 
-  startAudioSession() {
+  async startAudioSession() {
+    this.isSpeakerOn = true;
     this.isAudioSessionActive = true;
   }
 

@@ -14,7 +14,7 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
- useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
+  useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
 }));
 
 // FlashList renders no rows until it has a size. Its own jestSetup refers to an export that 2.0.2 lacks.

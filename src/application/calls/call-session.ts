@@ -56,8 +56,7 @@ export class CallSession {
       socket.subscribeToEvent('call:signal', zCallSignalEvent, (event) => this.mesh.handleSignal(event)),
       socket.subscribeToEvent('call:removed', zCallRemovedEvent, () => this.end('not_a_member')),
     ];
-    service.startAudioSession();
-    service.setSpeakerOn(true);
+    await service.startAudioSession();
     await this.localMedia.applySettings({ isMuted: false });
     await this.joinTask.requestRun();
   }

@@ -27,6 +27,10 @@ function deleteIfExists(entry: File | Directory): void {
   }
 }
 
+function waitForAbort(signal: AbortSignal): Promise<null> {
+  return new Promise((resolve) => signal.addEventListener('abort', () => resolve(null)));
+}
+
 async function downloadFile({
   url,
   headers,
@@ -46,7 +50,8 @@ async function downloadFile({
       onProgress: ({ bytesWritten, totalBytes }) =>
         onProgress?.({ transferredBytes: bytesWritten, totalBytes: totalBytes < 0 ? null : totalBytes }),
     });
-    if ((await task.downloadAsync()) === null) {
+    // Android never settles a download that is aborted between two reads.
+    if ((await Promise.race([task.downloadAsync(), waitForAbort(signal)])) === null) {
       throw new Error(`Download of fileName ${fileName} ended before it was complete`);
     }
   } catch (error) {

@@ -1,4 +1,4 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
 import type { NetworkMonitor } from '../network-monitor';
 
@@ -8,7 +8,14 @@ export const nativeNetworkMonitor: NetworkMonitor = {
     return isConnected !== false;
   },
   subscribeToChanges(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
+    let previousState: NetworkState | undefined;
+    // Android also emits an event for each change of bandwidth or signal strength.
+    const subscription = addNetworkStateListener((state) => {
+      if (state.type !== previousState?.type || state.isConnected !== previousState?.isConnected) {
+        previousState = state;
+        listener(state.isConnected !== false);
+      }
+    });
     return () => subscription.remove();
   },
 };

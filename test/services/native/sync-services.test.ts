@@ -9,11 +9,16 @@ import { nativeFileStorage } from '@/src/services/native/file-storage';
 import { nativeNetworkMonitor } from '@/src/services/native/network-monitor';
 import { nativeTokenStorage } from '@/src/services/native/token-storage';
 
-jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn() }));
+jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn(), addNetworkStateListener: jest.fn() }));
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, setItemAsync: jest.fn() }));
 
 describe('file storage', () => {
-  const downloadRequest = { url: 'https://api.example.test/files/key', headers: {}, fileName: 'plan.pdf' };
+  const downloadRequest = {
+    url: 'https://api.example.test/files/key',
+    headers: {},
+    fileName: 'plan.pdf',
+    signal: new AbortController().signal,
+  };
 
   afterEach(() => nativeFileStorage.deleteAllFiles());
 
@@ -63,6 +68,18 @@ describe('file storage', () => {
     ]);
   });
 
+  it('rejects an aborted download whose native task never settles', async () => {
+    jest
+      .spyOn(File, 'createDownloadTask')
+      .mockReturnValueOnce({ downloadAsync: () => new Promise(() => {}) });
+    const abortController = new AbortController();
+    const download = nativeFileStorage.downloadFile({ ...downloadRequest, signal: abortController.signal });
+
+    abortController.abort();
+
+    await expect(download).rejects.toThrow('ended before it was complete');
+  });
+
   it('moves a complete download into the document directory', async () => {
     mockDownload((file) => file.write('%PDF'));
 
@@ -101,6 +118,16 @@ it.each([
   Network.getNetworkStateAsync.mockResolvedValueOnce(networkState);
 
   expect(await nativeNetworkMonitor.isOnline()).toBe(expectedIsOnline);
+});
+
+it('does not report a network event that repeats the previous state', () => {
+  const listener = jest.fn();
+  nativeNetworkMonitor.subscribeToChanges(listener);
+  const [emitState] = Network.addNetworkStateListener.mock.lastCall;
+
+  [true, true, false].forEach((isConnected) => emitState({ type: 'CELLULAR', isConnected }));
+
+  expect(listener.mock.calls).toEqual([[true], [false]]);
 });
 
 it('reports only the active app state as the foreground', () => {
