@@ -30,7 +30,8 @@ export function useMemberNames(propertyId: string): (userId: string) => string {
       return '';
     }
     const membership = data.find((candidate) => candidate.userId === userId && candidate.displayName);
-    return membership?.displayName ?? t('members.formerMember');
+    // A support scope has no memberships.
+    return membership?.displayName ?? t(data.length > 0 ? 'members.formerMember' : 'members.otherPerson');
   };
 }
 

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { createContext } from 'react';
+import { createContext, use } from 'react';
 
 import type { Actor } from '@/server/src/rules/permissions';
 import type { Invitation } from '@/src/api/generated/types.gen';
@@ -28,6 +28,12 @@ export const CurrentPropertyContext = createContext<CurrentProperty | null>(null
 
 export function useCurrentProperty(): CurrentProperty {
   return useRequiredContext(CurrentPropertyContext, 'PropertyProvider');
+}
+
+/** Outside a property, records are in a support scope, whose members the server treats as managers. */
+export function useScopeActor(): Actor {
+  const { id: userId } = useCurrentUser();
+  return use(CurrentPropertyContext)?.actor ?? { userId, role: 'manager' };
 }
 
 export function useUserProperty(propertyId: string): UseQueryResult<UserProperty | null> {

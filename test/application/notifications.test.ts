@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { FakePushService } from '@/dev/stand-ins/push-service';
 import { addDays } from '@/server/src/rules/calendar-date';
 import { listNotifiedReminders, replaceNotifications } from '@/src/application/notifications';
 import { planNotifications } from '@/src/domain/notification-plan';
 
+import { buildOtherMember } from '../support/member-factories';
 import { buildRecord, TEST_USER } from '../support/record-factories';
 import { setUpDevices } from '../support/test-devices';
 
@@ -58,14 +57,16 @@ it('plans only the nearest 60 notifications for 300 different due dates', () => 
 });
 
 it.each([
-  ['manager', ['Assigned to user', 'Unassigned']],
+  ['manager', ['Assigned to user', 'Assigned to a former member', 'Unassigned']],
   ['trade', ['Assigned to user']],
 ])('notifies the role %s about %j', async (role, expectedTitles) => {
+  const [member, formerMember] = [buildOtherMember(), buildOtherMember({ endedAt: NOW.toISOString() })];
   const { database } = await startSignedInDevice({
-    membership: [buildRecord('membership', { role })],
+    membership: [buildRecord('membership', { role }), member, formerMember],
     reminder: [
       { title: 'Assigned to user', assigneeId: TEST_USER.id },
-      { title: 'Assigned to another member', assigneeId: randomUUID() },
+      { title: 'Assigned to another member', assigneeId: member.userId },
+      { title: 'Assigned to a former member', assigneeId: formerMember.userId },
       { title: 'Paused', assigneeId: TEST_USER.id, active: false },
       { title: 'Unassigned' },
     ].map((values, index) => buildRecord('reminder', { ...values, nextDue: addDays('2027-03-01', index) })),

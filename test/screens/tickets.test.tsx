@@ -4,7 +4,8 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { buildRecord, TEST_USER } from '../support/record-factories';
-import { fillField, pressButton, pressButtons, renderPropertyScreen } from '../support/render-app';
+import { fillField, pressButton, pressButtons, renderApp, renderPropertyScreen } from '../support/render-app';
+import { createSignedInSyncServices } from '../support/test-sync-services';
 
 const ticket = buildRecord('ticket');
 
@@ -71,6 +72,25 @@ it.each([
     expect(screen.queryAllByRole('button', { name: 'State: Open' })).toHaveLength(expectedCount);
   },
 );
+
+it('offers to restore an earlier value of a support ticket', async () => {
+  const scopeFields = { scopeId: TEST_USER.id, propertyId: null };
+  const supportTicket = buildRecord('ticket', { ...scopeFields, kind: 'support' });
+  const revision = buildRecord('revision', {
+    ...scopeFields,
+    entity: 'ticket',
+    recordId: supportTicket.id,
+    previousValues: { title: 'Sign-in' },
+    newValues: { title: supportTicket.title },
+  });
+
+  renderApp(
+    await createSignedInSyncServices({ records: { ticket: [supportTicket], revision: [revision] } }),
+    `/help/${supportTicket.id}/details`,
+  );
+
+  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+});
 
 describe('chat', () => {
   it('marks a message that is sent offline as pending', async () => {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { canEditRecord } from '@/server/src/rules/permissions';
 import { type FieldEntry, pickChangedValues } from '@/src/domain/history';
 import type { NamesById } from '@/src/domain/record-fields';
-import { useCurrentProperty } from '@/src/hooks/useProperties';
+import { useScopeActor } from '@/src/hooks/useProperties';
 import { type HistoryTarget, useRestoreValues } from '@/src/hooks/useRecordHistory';
 import { sizeScale, textStyles } from '@/src/theme/tokens';
 
@@ -16,7 +16,7 @@ type Props = { target: HistoryTarget; entry: FieldEntry; namesById: NamesById };
 /** Renders nothing when the role may not edit the record, or the field already has the earlier value. */
 export function RestoreValueButton({ target, entry, namesById }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { actor } = useCurrentProperty();
+  const actor = useScopeActor();
   const restore = useRestoreValues(target, namesById);
   const values = pickChangedValues(target.record, entry.previousValues);
 

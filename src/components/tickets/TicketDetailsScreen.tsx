@@ -30,7 +30,7 @@ export function TicketDetailsScreen({ ticket }: Props): ReactElement {
         <TicketBadges ticket={ticket} />
         {isWorkTicket && <TicketFacts ticket={ticket} />}
         {ticket.inspectionId !== null && <FailedInspectionSection inspectionId={ticket.inspectionId} />}
-        {isWorkTicket && <RecordHistory entity="ticket" record={ticket} />}
+        <RecordHistory entity="ticket" record={ticket} />
       </ScrollContent>
     </ScreenContainer>
   );

@@ -71,7 +71,7 @@ export function TicketScreen({ ticket, actor, headerAction }: Props): ReactEleme
       />
       <View style={[styles.summary, isKeyboardVisible && styles.hidden]}>
         <TicketSummary ticket={ticket} canEdit={canEdit} onOpenDetails={() => openScreen('details')} />
-        {ticket.kind === 'work' && <ConflictNotice entity="ticket" record={ticket} />}
+        <ConflictNotice entity="ticket" record={ticket} />
       </View>
       <TicketChat key={ticket.id} ticket={ticket} actor={actor} />
     </ScreenContainer>

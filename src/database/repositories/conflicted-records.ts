@@ -3,6 +3,7 @@ import { groupByKey } from '@/server/src/rules/group-by';
 import type { SyncRecord } from '@/src/domain/field-values';
 import { isHistoryEntity } from '@/src/domain/history';
 import { getPropertyPath, getRecordPath } from '@/src/domain/routes';
+import { getTicketPath } from '@/src/domain/tickets';
 
 import { listConflictNotices } from './conflict-notices';
 import { findRecordRows } from './record-rows';
@@ -40,9 +41,18 @@ export async function listConflictedRecords(
   return [...groupByKey(notices, (notice) => notice.recordId)].flatMap(([recordId, revisions]) => {
     const [revision] = revisions;
     const record = recordsById.get(recordId);
+    const supportPath =
+      record?.kind === 'support' && record.propertyId === null && !record.deletedAt
+        ? getTicketPath({ id: recordId, propertyId: null })
+        : null;
     const isVisible = record?.deletedAt === null && propertiesById.get(revision.scopeId)?.deletedAt === null;
     return record
-      ? { entity: revision.entity, record, revisions, path: isVisible ? getHistoryPath(revision) : null }
+      ? {
+          entity: revision.entity,
+          record,
+          revisions,
+          path: isVisible ? getHistoryPath(revision) : supportPath,
+        }
       : [];
   });
 }

@@ -23,4 +23,5 @@ export const membersMessages = {
   lastOwnerTitle: 'Sie sind der einzige Eigentümer',
   emptyTitle: 'Bisher nur Sie',
   emptyMessage: 'Einladungen werden gesendet, sobald das Telefon eine Verbindung hat.',
+  otherPerson: 'Andere Person',
 };

@@ -23,4 +23,5 @@ export const membersMessages = {
   lastOwnerTitle: 'You are the only owner',
   emptyTitle: 'Only you so far',
   emptyMessage: 'Invitations go out as soon as this phone has a connection.',
+  otherPerson: 'Another person',
 };

@@ -23,4 +23,5 @@ export const membersMessages = {
   lastOwnerTitle: 'Vous êtes l’unique propriétaire',
   emptyTitle: 'Vous seul pour l’instant',
   emptyMessage: 'Les invitations partiront dès que ce téléphone sera connecté.',
+  otherPerson: 'Autre personne',
 };

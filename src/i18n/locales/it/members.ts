@@ -23,4 +23,5 @@ export const membersMessages = {
   lastOwnerTitle: 'Lei è l’unico proprietario',
   emptyTitle: 'Per ora solo lei',
   emptyMessage: 'Gli inviti partiranno appena il telefono sarà connesso.',
+  otherPerson: 'Altra persona',
 };
