@@ -34,6 +34,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each screen test file leaves its copy of the app in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,

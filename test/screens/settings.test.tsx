@@ -43,12 +43,33 @@ it('sends the chosen language to the account', async () => {
   await waitFor(() => expect(network.listRequests('PATCH /users/me')[0].body).toEqual({ locale: 'it' }));
 });
 
-it.each([true, false])('sets the notification toggle to %s', async (isEnabled) => {
-  await openSettings();
+describe('notification toggle', () => {
+  async function setToggleValue(value) {
+    await fireEventAsync(await screen.findByLabelText('Reminder notifications'), 'valueChange', value);
+  }
 
-  await fireEventAsync(await screen.findByLabelText('Reminder notifications'), 'valueChange', isEnabled);
+  /** The native switch's prop is `on` for Android and `value` for iOS. */
+  function getToggleValue() {
+    const { props } = screen.getByLabelText('Reminder notifications');
+    return props.on ?? props.value;
+  }
 
-  expect(await screen.findByRole('switch', { checked: isEnabled })).toBeOnTheScreen();
+  beforeEach(async () => {
+    await openSettings();
+    await setToggleValue(true);
+  });
+
+  it('enables notifications', async () => {
+    await waitFor(() => expect(getToggleValue()).toBe(true));
+  });
+
+  it('disables notifications after the permission was granted', async () => {
+    await waitFor(() => expect(getToggleValue()).toBe(true));
+
+    await setToggleValue(false);
+
+    await waitFor(() => expect(getToggleValue()).toBe(false));
+  });
 });
 
 it('changes the cache limit', async () => {

@@ -11,11 +11,16 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
-}));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const react = jest.requireActual('react');
+  const { ScrollView } = jest.requireActual('react-native');
+  const renderScrollView = (props) => react.createElement(ScrollView, props);
+  return {
+    __esModule: true,
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+    useBottomSheetScrollableCreator: () => renderScrollView,
+  };
+});
 
 // FlashList renders no rows until it has a size. Its own jestSetup refers to an export that 2.0.2 lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
