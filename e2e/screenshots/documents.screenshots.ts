@@ -49,6 +49,7 @@ test('document list, viewer and search', async ({ openDevice, demoUsers, t, save
   await clickButton(page, t('common.back'));
 
   await clickButton(page, t('documents.offline.title'));
+  await expect(page.getByRole('heading', { name: t('documents.offline.title') })).toBeInViewport();
   await saveScreenshot(page, 'documents-offline-sheet');
 });
 

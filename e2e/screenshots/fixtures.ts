@@ -24,14 +24,14 @@ async function captureStableScreen(page: Page, filePath: string) {
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
+  const loadingPlaceholders = page.getByTestId('skeleton').or(page.locator('[aria-busy=true]:not([role])'));
   let previousImage = Buffer.alloc(0);
   await expect
     .poll(
       async () => {
         const image = await page.screenshot({ path: filePath, animations: 'disabled' });
         const isStable =
-          image.equals(previousImage) &&
-          (await page.getByTestId('skeleton').filter({ visible: true }).count()) === 0;
+          image.equals(previousImage) && (await loadingPlaceholders.filter({ visible: true }).count()) === 0;
         previousImage = image;
         // A video or a spinner in a sheet never stops changing.
         return (

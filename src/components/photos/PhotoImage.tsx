@@ -45,7 +45,7 @@ export function PhotoImage({
   const isUploaded = thumbnail.data !== null;
   const label = t(isUploaded ? 'photos.notDownloaded' : 'photos.notUploaded');
   return (
-    <View style={[styles.frame, styles.placeholder, style]}>
+    <View aria-busy={!thumbnail.isFetched} style={[styles.frame, styles.placeholder, style]}>
       {thumbnail.isFetched && (
         <View accessible role="img" aria-label={label} style={styles.placeholder}>
           <Icon name={isUploaded ? 'cloud-off' : 'upload-cloud'} color="tertiary" />
