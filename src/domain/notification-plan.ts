@@ -37,7 +37,7 @@ export function planNotifications<Reminder extends PlannedReminder>(
   const schedules = [...groupByKey(reminders, (reminder) => reminder.nextDue)].map(
     ([nextDue, dueReminders]) => ({
       dueReminders,
-      dayOffsets: new Set(listDayOffsets(countDaysBetween(firstDate, nextDue))),
+      dayOffsets: listDayOffsets(countDaysBetween(firstDate, nextDue)),
     }),
   );
 
@@ -45,13 +45,13 @@ export function planNotifications<Reminder extends PlannedReminder>(
     const date = addDays(firstDate, dayOffset);
     const triggerAt = dayjs(date).hour(NOTIFICATION_HOUR).toISOString();
     const dayReminders = schedules
-      .filter(({ dayOffsets }) => dayOffsets.has(dayOffset))
+      .filter(({ dayOffsets }) => dayOffsets.includes(dayOffset))
       .flatMap(({ dueReminders }) => dueReminders);
     const remindersByProperty = groupByKey(dayReminders, (reminder) => reminder.propertyId);
     return [...remindersByProperty.values()].map((group) => ({ date, triggerAt, reminders: group }));
   }
 
-  return [...new Set(schedules.flatMap(({ dayOffsets }) => [...dayOffsets]))]
+  return [...new Set(schedules.flatMap(({ dayOffsets }) => dayOffsets))]
     .sort((first, second) => first - second)
     .slice(0, MAX_NOTIFICATION_COUNT)
     .flatMap(buildGroups)
